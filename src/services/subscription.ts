@@ -1,0 +1,2 @@
+/** Removes a listener. Calling it again has no effect. */
+export type Unsubscribe = () => void;
