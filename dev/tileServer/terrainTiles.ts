@@ -1,0 +1,1 @@
+export { renderPlainTile as renderTerrainTile } from './plainTiles';
