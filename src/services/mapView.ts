@@ -1,17 +1,64 @@
 import type {
   BackgroundLayerSpecification,
-  LayerSpecification,
+  CircleLayerSpecification,
+  FillLayerSpecification,
+  LineLayerSpecification,
   RasterLayerSpecification,
   RasterSourceSpecification,
+  SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 import type { ComponentType } from 'react';
 
-export interface MapViewProps {
-  backgroundLayer: BackgroundLayerSpecification;
-  tileSource: RasterSourceSpecification;
-  tileLayer: RasterLayerSpecification;
-  overlays: { id: string; geoJson: string; layers: LayerSpecification[] }[];
+import type { LatLon } from '@core/geo/types';
+
+export interface MapViewport {
+  center: LatLon;
+  /** MapLibre zoom: the world is 512 × 2^`zoom` dp wide. */
+  zoom: number;
+  /** The direction that points up, in [0, 360) from true north. */
+  bearingDeg: number;
 }
 
-/** Renders a map described by plain data. */
+export interface MapCamera extends MapViewport {
+  /** Duration of the transition to the viewport; 0 jumps. */
+  durationMs: number;
+}
+
+/** The raster source that reads the stored tiles. */
+export interface MapTiles {
+  source: Required<Pick<RasterSourceSpecification, 'tiles' | 'tileSize' | 'minzoom' | 'maxzoom'>>;
+  paint: RasterLayerSpecification['paint'];
+  /** A change makes the renderer read the files again, the missing ones included. */
+  revision: number;
+}
+
+export type OverlayLayer =
+  | Omit<CircleLayerSpecification, 'source'>
+  | Omit<FillLayerSpecification, 'source'>
+  | Omit<LineLayerSpecification, 'source'>
+  | Omit<SymbolLayerSpecification, 'source'>;
+
+/** A GeoJSON source and its layers, bottom first. Only changed values reach the renderer. */
+export interface MapOverlay {
+  id: string;
+  geoJson: string;
+  layers: OverlayLayer[];
+}
+
+export interface MapViewProps {
+  /** Bundled assets by the name that layers use. Must not change while mounted. */
+  images: Record<string, number>;
+  backgroundPaint: BackgroundLayerSpecification['paint'];
+  tiles: MapTiles;
+  /** Bottom first. The overlay ids, layer ids and their order must not change while mounted. */
+  overlays: MapOverlay[];
+  /** Applied whenever its identity changes. Null leaves the viewport where it is. */
+  camera: MapCamera | null;
+  /** Called when a drag or a zoom gesture first moves the map. A tap does not count. */
+  onGestureStart: (viewport: MapViewport) => void;
+  /** Called when the map comes to rest after a gesture. */
+  onGestureEnd: (viewport: MapViewport) => void;
+}
+
+/** Fills its parent with a map described by plain data. Gestures pan and zoom, but never rotate. */
 export type MapView = ComponentType<MapViewProps>;
