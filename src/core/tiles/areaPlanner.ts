@@ -1,0 +1,96 @@
+import { wrapAngleDeg } from '../geo/angles';
+import { METERS_PER_DEGREE } from '../geo/sphere';
+import type { BoundingBox } from '../geo/types';
+import type { RoutePoints } from '../route/types';
+import { computeCorridorRanges, sampleRoute } from './corridor';
+import { clampLatitude, computeTileWidthM, convertLatToTileY } from './mercator';
+import { computeBoxRanges, countTiles } from './tileRanges';
+import type { AreaSelection, TileCoverage, TileRange } from './types';
+
+/** Distance that an area extends beyond its route. */
+export const AREA_BUFFER_M = 1000;
+
+export const DEFAULT_SELECTION: AreaSelection = { shape: 'box', minZoom: 10, maxZoom: 16 };
+
+const CORRIDOR_BUFFER = { bufferM: AREA_BUFFER_M, bufferTiles: 1 };
+const PRIORITY_BUFFER = { bufferM: 250, bufferTiles: 0 };
+
+/** Three levels from a span of half a tile show the whole route at 64 to 512 dp. */
+const OVERVIEW_SPAN_TILES = 0.5;
+const OVERVIEW_LEVEL_COUNT = 3;
+
+/** Computes the tiles of the areas that can be saved for one route. */
+export interface AreaPlanner {
+  /** The route's bounding box plus `AREA_BUFFER_M`. */
+  bbox: BoundingBox;
+  /** Counts the selected zoom levels only, without overview tiles. */
+  countSelectedTiles: (selection: AreaSelection) => number;
+  /** Returns every tile to download: overview tiles, then the selected zoom levels. */
+  computeRanges: (selection: AreaSelection) => TileRange[];
+  computeCoverage: (selection: AreaSelection) => TileCoverage;
+}
+
+export function createAreaPlanner(points: RoutePoints, routeBbox: BoundingBox): AreaPlanner {
+  const bbox = addBuffer(routeBbox);
+  const sampledRoute = sampleRoute(points);
+  const corridorRangesByZoom = new Map<number, TileRange[]>();
+
+  function getCorridorRanges(z: number): TileRange[] {
+    const ranges =
+      corridorRangesByZoom.get(z) ?? computeCorridorRanges(sampledRoute, z, CORRIDOR_BUFFER);
+    corridorRangesByZoom.set(z, ranges);
+    return ranges;
+  }
+
+  function computeSelectedRanges({ shape, minZoom, maxZoom }: AreaSelection): TileRange[] {
+    return listZooms(minZoom, maxZoom).flatMap((z) =>
+      shape === 'box' ? computeBoxRanges(bbox, z) : getCorridorRanges(z),
+    );
+  }
+
+  function computeRanges(selection: AreaSelection): TileRange[] {
+    return [...computeOverviewRanges(bbox, selection.minZoom), ...computeSelectedRanges(selection)];
+  }
+
+  return {
+    bbox,
+    countSelectedTiles: (selection) => countTiles(computeSelectedRanges(selection)),
+    computeRanges,
+    computeCoverage: (selection) => ({
+      ranges: computeRanges(selection),
+      priorityRanges: listZooms(selection.minZoom, selection.maxZoom).flatMap((z) =>
+        computeCorridorRanges(sampledRoute, z, PRIORITY_BUFFER),
+      ),
+    }),
+  };
+}
+
+function listZooms(minZoom: number, maxZoom: number): number[] {
+  return Array.from({ length: maxZoom - minZoom + 1 }, (_, index) => minZoom + index);
+}
+
+function addBuffer([minLon, minLat, maxLon, maxLat]: BoundingBox): BoundingBox {
+  const polewardLat = Math.max(Math.abs(minLat), Math.abs(maxLat));
+  const latBufferDeg = AREA_BUFFER_M / METERS_PER_DEGREE;
+  const lonBufferDeg = (AREA_BUFFER_M / computeTileWidthM(polewardLat, 0)) * 360;
+  const westLon = wrapAngleDeg(minLon - lonBufferDeg);
+  const widthDeg = Math.min(360, maxLon - minLon + 2 * lonBufferDeg);
+  return [
+    westLon,
+    clampLatitude(minLat - latBufferDeg),
+    westLon + widthDeg,
+    clampLatitude(maxLat + latBufferDeg),
+  ];
+}
+
+/** Returns the tiles below `minZoom` that a map needs to show all of `bbox` at once. */
+function computeOverviewRanges(bbox: BoundingBox, minZoom: number): TileRange[] {
+  const [minLon, minLat, maxLon, maxLat] = bbox;
+  const spanAtZoomZero = Math.max(
+    (maxLon - minLon) / 360,
+    convertLatToTileY(minLat, 0) - convertLatToTileY(maxLat, 0),
+  );
+  const firstZoom = Math.max(0, Math.floor(Math.log2(OVERVIEW_SPAN_TILES / spanAtZoomZero)));
+  const lastZoom = Math.min(firstZoom + OVERVIEW_LEVEL_COUNT, minZoom) - 1;
+  return listZooms(firstZoom, lastZoom).flatMap((z) => computeBoxRanges(bbox, z));
+}
