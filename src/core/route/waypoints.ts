@@ -1,0 +1,69 @@
+import type { RouteProjection } from '../geo/projection';
+import type { SegmentIndex } from '../geo/segmentIndex';
+import type { Waypoint } from './types';
+
+/** The two directions of a recorded out-and-back lie up to about this far apart. */
+const PASS_TOLERANCE_M = 25;
+
+/** Projections closer than this along the route, as around a hairpin, belong to one pass. */
+const MIN_PASS_SEPARATION_M = 200;
+
+/** A waypoint farther away is a landmark, which is only assigned its nearest point. */
+const MAX_PASS_RADIUS_M = 500;
+
+export interface RouteWaypoint extends Waypoint {
+  /** One-based, in order of first pass. The map, the chart and the lists share it. */
+  number: number;
+  /** Distance along the route of each pass, ascending. Never empty. */
+  passDistancesM: number[];
+  offRouteM: number;
+}
+
+export interface WaypointPass {
+  waypoint: RouteWaypoint;
+  passDistanceM: number;
+}
+
+/** Projects `waypoints` onto the route, and returns them numbered in walking order. */
+export function locateWaypoints(
+  waypoints: Waypoint[],
+  segmentIndex: SegmentIndex,
+): RouteWaypoint[] {
+  return waypoints
+    .map((waypoint) => {
+      const { crossTrackM, distanceAlongM } = segmentIndex.findNearest(waypoint);
+      const radiusM = crossTrackM + PASS_TOLERANCE_M;
+      const passDistancesM =
+        radiusM > MAX_PASS_RADIUS_M
+          ? [distanceAlongM]
+          : findPassDistancesM(segmentIndex.findWithinRadius(waypoint, radiusM), radiusM);
+      return { ...waypoint, passDistancesM, offRouteM: crossTrackM };
+    })
+    .sort((first, second) => first.passDistancesM[0] - second.passDistancesM[0])
+    .map((waypoint, index) => ({ ...waypoint, number: index + 1 }));
+}
+
+/** Returns every pass of every waypoint, in walking order. */
+export function listWaypointPasses(waypoints: RouteWaypoint[]): WaypointPass[] {
+  return waypoints
+    .flatMap((waypoint) =>
+      waypoint.passDistancesM.map((passDistanceM) => ({ waypoint, passDistanceM })),
+    )
+    .sort((first, second) => first.passDistanceM - second.passDistanceM);
+}
+
+/** Groups `projections`, which are in route order, into passes and keeps the nearest of each. */
+function findPassDistancesM(projections: RouteProjection[], radiusM: number): number[] {
+  const minSeparationM = MIN_PASS_SEPARATION_M + 2 * radiusM;
+  const passes: RouteProjection[] = [];
+  let previousDistanceM = -Infinity;
+  for (const projection of projections) {
+    if (projection.distanceAlongM - previousDistanceM > minSeparationM) {
+      passes.push(projection);
+    } else if (projection.crossTrackM < passes[passes.length - 1].crossTrackM) {
+      passes[passes.length - 1] = projection;
+    }
+    previousDistanceM = projection.distanceAlongM;
+  }
+  return passes.map(({ distanceAlongM }) => distanceAlongM);
+}
