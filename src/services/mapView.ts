@@ -1,5 +1,4 @@
 import type {
-  BackgroundLayerSpecification,
   CircleLayerSpecification,
   FillLayerSpecification,
   LineLayerSpecification,
@@ -10,6 +9,11 @@ import type {
 import type { ComponentType } from 'react';
 
 import type { LatLon } from '@core/geo/types';
+
+export const MIN_MAP_ZOOM = 1;
+
+/** Shows the deepest tiles at twice their size. */
+export const MAX_MAP_ZOOM = 17;
 
 export interface MapViewport {
   center: LatLon;
@@ -48,7 +52,8 @@ export interface MapOverlay {
 export interface MapViewProps {
   /** Bundled assets by the name that layers use. Must not change while mounted. */
   images: Record<string, number>;
-  backgroundPaint: BackgroundLayerSpecification['paint'];
+  /** Drawn below the tiles, so it shows wherever they are missing. */
+  underlay: MapOverlay;
   tiles: MapTiles;
   /** Bottom first. The overlay ids, layer ids and their order must not change while mounted. */
   overlays: MapOverlay[];
