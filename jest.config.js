@@ -5,6 +5,7 @@ const TRANSPILED_PACKAGE_PREFIXES = [
   '@exodus/bytes',
   '@expo',
   '@maplibre',
+  '@nodable',
   '@react-native',
   'd3-',
   'expo',
