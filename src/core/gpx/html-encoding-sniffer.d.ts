@@ -1,0 +1,4 @@
+// The package ships no type declarations.
+declare module 'html-encoding-sniffer' {
+  export default function sniffEncoding(bytes: Uint8Array, options: { xml: boolean }): string;
+}

@@ -1,0 +1,109 @@
+import { RADIANS_PER_DEGREE, wrapAngleDeg } from '../geo/angles';
+import { METERS_PER_DEGREE } from '../geo/sphere';
+
+/** Douglas–Peucker is quadratic on a zigzag. Fixed windows keep the whole run linear. */
+const WINDOW_SEGMENT_COUNT = 256;
+
+interface Polyline {
+  lat: ArrayLike<number>;
+  lon: ArrayLike<number>;
+}
+
+/** Positions in meters on a local plane. */
+interface PlanarPolyline {
+  x: number[];
+  y: number[];
+}
+
+/**
+ * Returns the ascending indices of the points to keep from `firstIndex` to `lastIndex`, both
+ * included. Every other point lies within `toleranceM` of the segment that replaces it.
+ */
+export function simplifyPolyline(
+  polyline: Polyline,
+  toleranceM: number,
+  firstIndex = 0,
+  lastIndex = polyline.lat.length - 1,
+): number[] {
+  const keptIndices = [firstIndex];
+  for (let startIndex = firstIndex; startIndex < lastIndex; startIndex += WINDOW_SEGMENT_COUNT) {
+    const endIndex = Math.min(startIndex + WINDOW_SEGMENT_COUNT, lastIndex);
+    const window = projectWindow(polyline, startIndex, endIndex);
+    for (const offset of runDouglasPeucker(window, toleranceM)) {
+      keptIndices.push(startIndex + offset);
+    }
+  }
+  return keptIndices;
+}
+
+function projectWindow(
+  { lat, lon }: Polyline,
+  firstIndex: number,
+  lastIndex: number,
+): PlanarPolyline {
+  const metersPerLatDegree = METERS_PER_DEGREE;
+  const y: number[] = [];
+  for (let index = firstIndex; index <= lastIndex; index++) {
+    y[index - firstIndex] = lat[index] * metersPerLatDegree;
+  }
+  // The scale nearest the equator is the largest, so no distance is underestimated.
+  const scaleLat = Math.max(0, Math.min(...y), -Math.max(...y)) / metersPerLatDegree;
+  const metersPerLonDegree = metersPerLatDegree * Math.cos(scaleLat * RADIANS_PER_DEGREE);
+  const firstLon = lon[firstIndex];
+  const x: number[] = [];
+  for (let index = firstIndex; index <= lastIndex; index++) {
+    x[index - firstIndex] = wrapAngleDeg(lon[index] - firstLon) * metersPerLonDegree;
+  }
+  return { x, y };
+}
+
+/** Returns the ascending indices to keep, except 0. An explicit stack replaces the recursion. */
+function runDouglasPeucker(polyline: PlanarPolyline, toleranceM: number): number[] {
+  const keptIndices: number[] = [];
+  const endIndices = [polyline.x.length - 1];
+  let startIndex = 0;
+  while (endIndices.length > 0) {
+    const endIndex = endIndices[endIndices.length - 1];
+    const farthestIndex = findFarthestIndex(polyline, startIndex, endIndex, toleranceM);
+    if (farthestIndex === null) {
+      keptIndices.push(endIndex);
+      endIndices.pop();
+      startIndex = endIndex;
+    } else {
+      endIndices.push(farthestIndex);
+    }
+  }
+  return keptIndices;
+}
+
+/** Returns null when every point is within `toleranceM` of the segment between the two indices. */
+function findFarthestIndex(
+  { x, y }: PlanarPolyline,
+  startIndex: number,
+  endIndex: number,
+  toleranceM: number,
+): number | null {
+  const startX = x[startIndex];
+  const startY = y[startIndex];
+  const segmentX = x[endIndex] - startX;
+  const segmentY = y[endIndex] - startY;
+  const squaredLength = segmentX * segmentX + segmentY * segmentY || 1;
+  let farthestIndex: number | null = null;
+  let maxSquaredDistance = toleranceM * toleranceM;
+  for (let index = startIndex + 1; index < endIndex; index++) {
+    const pointX = x[index] - startX;
+    const pointY = y[index] - startY;
+    let fraction = (pointX * segmentX + pointY * segmentY) / squaredLength;
+    // Clamped in place, because Hermes does not inline calls.
+    if (fraction < 0) fraction = 0;
+    if (fraction > 1) fraction = 1;
+    const offsetX = pointX - fraction * segmentX;
+    const offsetY = pointY - fraction * segmentY;
+    const squaredDistance = offsetX * offsetX + offsetY * offsetY;
+    if (squaredDistance > maxSquaredDistance) {
+      maxSquaredDistance = squaredDistance;
+      farthestIndex = index;
+    }
+  }
+  return farthestIndex;
+}

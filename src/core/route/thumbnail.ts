@@ -1,0 +1,48 @@
+import { RADIANS_PER_DEGREE, wrapAngleDeg } from '../geo/angles';
+import { METERS_PER_DEGREE } from '../geo/sphere';
+import type { BoundingBox } from '../geo/types';
+import { findFloorIndex } from '../math';
+import { getTotalDistanceM } from './routePoints';
+import { simplifyPolyline } from './simplifyPolyline';
+import type { RoutePoints, ThumbnailPoint } from './types';
+
+const THUMBNAIL_SIZE = 100;
+
+/** In thumbnail units: under 1 dp in the import preview, where the outline is largest. */
+const THUMBNAIL_TOLERANCE = 0.35;
+
+/** Bounds both the work and the size of the stored record. */
+const SAMPLE_INTERVAL_COUNT = 256;
+
+/** Returns the outline of the route with its true proportions. */
+export function createThumbnail(points: RoutePoints, bbox: BoundingBox): ThumbnailPoint[] {
+  const [minLon, minLat, maxLon, maxLat] = bbox;
+  const centerLat = (minLat + maxLat) / 2;
+  const centerLon = (minLon + maxLon) / 2;
+  const lonScale = Math.cos(centerLat * RADIANS_PER_DEGREE);
+  const extentDeg = Math.max((maxLon - minLon) * lonScale, maxLat - minLat, Number.EPSILON);
+  const unitsPerDegree = THUMBNAIL_SIZE / extentDeg;
+  const toCoordinate = (offsetDeg: number): number =>
+    Math.round((THUMBNAIL_SIZE / 2 + offsetDeg * unitsPerDegree) * 10) / 10;
+
+  const sampleIndices = listSampleIndices(points);
+  const lat = sampleIndices.map((index) => points.lat[index]);
+  const lon = sampleIndices.map((index) => points.lon[index]);
+  const toleranceM = (THUMBNAIL_TOLERANCE / unitsPerDegree) * METERS_PER_DEGREE;
+  return simplifyPolyline({ lat, lon }, toleranceM).map((index) => [
+    toCoordinate(wrapAngleDeg(lon[index] - centerLon) * lonScale),
+    toCoordinate(centerLat - lat[index]),
+  ]);
+}
+
+/** Returns both ends of the segments at even distances, so that a long segment keeps its corners. */
+function listSampleIndices(points: RoutePoints): number[] {
+  const intervalM = getTotalDistanceM(points) / SAMPLE_INTERVAL_COUNT;
+  const lastIndex = points.cumDistM.length - 1;
+  const indices = new Set([0]);
+  for (let sampleIndex = 0; sampleIndex < SAMPLE_INTERVAL_COUNT; sampleIndex++) {
+    const index = findFloorIndex(points.cumDistM, sampleIndex * intervalM);
+    indices.add(index).add(Math.min(index + 1, lastIndex));
+  }
+  return [...indices.add(lastIndex)];
+}
