@@ -17,6 +17,8 @@ interface AppDialogProps {
   tone?: Tone;
   /** Stacked in order. The first defaults to the primary variant and the others to tonal. */
   actions: PillButtonProps[];
+  /** Ignores taps on the backdrop, which would discard the input. */
+  hasUnsavedInput?: boolean;
   children?: ReactNode;
 }
 
@@ -28,6 +30,7 @@ export function AppDialog({
   icon,
   tone = 'warning',
   actions,
+  hasUnsavedInput = false,
   children,
 }: AppDialogProps): ReactNode {
   if (!isVisible) return null;
@@ -35,7 +38,13 @@ export function AppDialog({
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
-          <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
+          <Dialog
+            visible
+            dismissable={!hasUnsavedInput}
+            dismissableBackButton
+            onDismiss={onDismiss}
+            style={styles.dialog}
+          >
             <ScrollView
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"

@@ -1,0 +1,53 @@
+import { type ReactNode, useState } from 'react';
+
+import { normalizeRouteName } from '@core/route/routeName';
+
+import { AppDialog } from '../components/AppDialog';
+import { Notice } from '../components/Notice';
+import { RouteNameField } from '../components/RouteNameField';
+import { useSubmission } from './useSubmission';
+
+interface RenameRouteDialogProps {
+  routeName: string;
+  renameRoute: (name: string) => Promise<boolean>;
+  onDismiss: () => void;
+}
+
+export function RenameRouteDialog({
+  routeName,
+  renameRoute,
+  onDismiss,
+}: RenameRouteDialogProps): ReactNode {
+  const [text, setText] = useState(routeName);
+  const name = normalizeRouteName(text);
+  const isValid = name !== '';
+  const { status, submit } = useSubmission(() => renameRoute(name), onDismiss);
+
+  return (
+    <AppDialog
+      isVisible
+      title="Rename route"
+      onDismiss={onDismiss}
+      hasUnsavedInput={text !== routeName}
+      actions={[
+        { label: 'Save', onPress: submit, isDisabled: !isValid, isBusy: status === 'pending' },
+        { label: 'Cancel', onPress: onDismiss },
+      ]}
+    >
+      <RouteNameField
+        autoFocus
+        value={text}
+        onChange={setText}
+        onSubmit={isValid ? submit : undefined}
+      />
+      {status === 'failed' && (
+        <Notice
+          tone="error"
+          icon="alert-circle-outline"
+          title="The new name was not saved"
+          description="Free up some space on your phone and try again."
+        />
+      )}
+    </AppDialog>
+  );
+}
