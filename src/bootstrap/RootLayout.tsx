@@ -1,0 +1,32 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useColors } from '@ui/theme';
+
+import { AppShell } from './AppShell';
+import { useNotificationNavigation } from './useNotificationNavigation';
+
+/** Puts Routes under a screen that was opened by a link, so that Back has a destination. */
+export const LAYOUT_SETTINGS = { anchor: 'index' };
+
+function ScreenStack(): ReactNode {
+  const colors = useColors();
+  useNotificationNavigation();
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+    >
+      <Stack.Screen name="index" />
+      {/* A pan that starts at the edge of the map must not end Follow. */}
+      <Stack.Screen name="routes/[routeId]/follow" options={{ gestureEnabled: false }} />
+    </Stack>
+  );
+}
+
+export function RootLayout(): ReactNode {
+  return (
+    <AppShell>
+      <ScreenStack />
+    </AppShell>
+  );
+}
