@@ -1,0 +1,10 @@
+export type GradeClass = 'low' | 'medium' | 'high';
+
+/** The uphill grade, as rise over run, at which each class begins. */
+export const MIN_GRADES = { medium: 0.08, high: 0.2 } as const;
+
+/** Every descent is `low`: the classes show where the effort is. */
+export function classifyGrade(grade: number): GradeClass {
+  if (grade >= MIN_GRADES.high) return 'high';
+  return grade >= MIN_GRADES.medium ? 'medium' : 'low';
+}

@@ -1,0 +1,41 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ChartScale } from '@core/chart/chartScale';
+import { layOutWaypointPins } from '@core/chart/waypointPins';
+import type { ElevationProfile } from '@core/route/elevationProfile';
+import type { WaypointPass } from '@core/route/waypoints';
+
+import { WaypointBadge } from '../components/WaypointBadge';
+import { useColors } from '../theme';
+
+const BADGE_SIZE = 20;
+const STEM_HEIGHT = 6;
+
+export const PIN_HEIGHT = BADGE_SIZE + STEM_HEIGHT;
+
+interface ChartWaypointsProps {
+  passes: WaypointPass[];
+  profile: ElevationProfile;
+  scale: ChartScale;
+}
+
+/** Numbered pins that stand on the profile line. The parent is the plot. */
+export const ChartWaypoints = memo(function ChartWaypoints({
+  passes,
+  profile,
+  scale,
+}: ChartWaypointsProps): ReactNode {
+  const colors = useColors();
+  return layOutWaypointPins(passes, profile, scale, BADGE_SIZE + 2).map(({ number, x, y }) => (
+    <View key={x} style={[styles.pin, { left: x - BADGE_SIZE / 2, top: y - PIN_HEIGHT }]}>
+      <WaypointBadge number={number} size={BADGE_SIZE} />
+      <View style={[styles.stem, { backgroundColor: colors.secondary }]} />
+    </View>
+  ));
+});
+
+const styles = StyleSheet.create({
+  pin: { position: 'absolute', alignItems: 'center' },
+  stem: { width: 2, height: STEM_HEIGHT },
+});
