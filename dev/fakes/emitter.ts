@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '@services/subscription';
 
-interface Emitter<Value> {
+export interface Emitter<Value> {
   emit: (value: Value) => void;
   subscribe: (listener: (value: Value) => void) => Unsubscribe;
   getSubscriptionCount: () => number;
