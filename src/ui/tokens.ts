@@ -41,6 +41,7 @@ export const LIGHT_COLORS = {
   gradeMedium: '#EBC27E',
   gradeHigh: '#E58A55',
   contour: '#DDD5C5',
+  missingTile: '#DEDDD9',
   shadow: '#1E252C38',
   backdrop: '#13171B80',
 };
@@ -75,6 +76,7 @@ export const DARK_COLORS: Colors = {
   gradeMedium: '#8A6A2F',
   gradeHigh: '#B45F2E',
   contour: '#2B333B',
+  missingTile: '#2A2E33',
   shadow: '#00000070',
   backdrop: '#000000A8',
 };
