@@ -23,6 +23,8 @@ export interface ImportPreview {
   selectedTrackIndices: ReadonlySet<number>;
   /** Null when the selected tracks have fewer than two points. */
   draft: RouteDraft | null;
+  /** The name of the latest draft that was not null. */
+  suggestedName: string;
   /** While `updating`, `draft` is still that of the previous selection. */
   activity: 'idle' | 'updating' | 'saving' | 'saveFailed';
 }
@@ -133,7 +135,9 @@ export function createImportStore(
         const preview = { ...session, selectedTrackIndices };
         set({ session: { ...preview, activity: 'updating' } });
         const draft = await createSelectionDraft(preview, signal);
-        if (!signal.aborted) set({ session: { ...preview, draft, activity: 'idle' } });
+        if (signal.aborted) return;
+        const suggestedName = draft?.summary.name ?? preview.suggestedName;
+        set({ session: { ...preview, draft, suggestedName, activity: 'idle' } });
       },
 
       async saveDraft(name) {
@@ -166,6 +170,7 @@ function createPreview(fileName: string, { gpxFile, draft }: ImportedGpx): Impor
     trackDistancesM: draft.trackDistancesM,
     selectedTrackIndices: new Set(gpxFile.tracks.keys()),
     draft,
+    suggestedName: draft.summary.name,
     activity: 'idle',
   };
 }

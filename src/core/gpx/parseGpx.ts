@@ -53,9 +53,14 @@ function createGpxFile(content: GpxContent): Result<GpxFile, GpxErrorCode> {
   const candidates = hasTrackPoints ? content.tracks : content.routes;
   const tracks = candidates.filter((track) => track.lat.length > 0);
   if (countTrackPoints(tracks) < 2) return { ok: false, code: classifyMissingPoints(content) };
-  const name = content.metadataName || content.rootName;
-  const skippedPointCount = candidates.reduce((sum, track) => sum + track.skippedPointCount, 0);
-  return { ok: true, value: { name, tracks, waypoints: content.waypoints, skippedPointCount } };
+  const gpxFile: GpxFile = {
+    name: content.metadataName || content.rootName,
+    trackElementName: hasTrackPoints ? 'trk' : 'rte',
+    tracks,
+    waypoints: content.waypoints,
+    skippedPointCount: candidates.reduce((sum, track) => sum + track.skippedPointCount, 0),
+  };
+  return { ok: true, value: gpxFile };
 }
 
 function classifyMissingPoints({ tracks, routes, waypoints }: GpxContent): GpxErrorCode {

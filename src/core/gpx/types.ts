@@ -17,6 +17,8 @@ export interface GpxTrack {
 export interface GpxFile {
   /** Empty when the file gives no name outside its tracks. */
   name: string;
+  /** The element that `tracks` came from. Routes are read only when no track has a point. */
+  trackElementName: 'trk' | 'rte';
   /** In file order. Each has a point, and together they have at least two. */
   tracks: GpxTrack[];
   waypoints: Waypoint[];

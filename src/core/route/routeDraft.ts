@@ -25,6 +25,8 @@ export interface RouteDraft {
   sourcePointCount: number;
   /** Total length of the gaps, which `summary.distanceM` includes. */
   gapDistanceM: number;
+  /** The gaps that are long enough to show, as indices into `summary.thumbnailPoints`. */
+  thumbnailGapIndices: number[];
   trackDistancesM: number[];
 }
 
@@ -35,6 +37,7 @@ export function* createRouteDraft(gpxFile: GpxFile, sourceFileName: string): Tas
   const elevationStatistics = yield* computeElevationStatistics(fullLine.points);
   const { points, gapIndices } = yield* simplifyRoute(fullLine);
   if (!elevationStatistics.hasElevation) points.ele.fill(NaN);
+  const thumbnail = createThumbnail({ points, gapIndices }, bbox);
   return {
     summary: {
       name: chooseRouteName(gpxFile, sourceFileName),
@@ -43,12 +46,13 @@ export function* createRouteDraft(gpxFile: GpxFile, sourceFileName: string): Tas
       distanceM: getTotalDistanceM(points),
       ...elevationStatistics,
       bbox,
-      thumbnailPoints: createThumbnail(points, bbox),
+      thumbnailPoints: thumbnail.points,
       gapIndices,
     },
     geometry: { points, waypoints: gpxFile.waypoints },
     sourcePointCount: fullLine.points.lat.length,
     gapDistanceM: computeGapDistanceM(fullLine),
+    thumbnailGapIndices: thumbnail.gapIndices,
     trackDistancesM: fullLine.trackDistancesM,
   };
 }
@@ -66,8 +70,9 @@ export function findDuplicateRoute(routes: Route[], { summary }: RouteDraft): Ro
 }
 
 function chooseRouteName(gpxFile: GpxFile, sourceFileName: string): string {
+  const namingTracks = gpxFile.trackElementName === 'trk' ? gpxFile.tracks : [];
   const candidates = [
-    ...gpxFile.tracks.map((track) => track.name),
+    ...namingTracks.map((track) => track.name),
     gpxFile.name,
     normalizeRouteName(sourceFileName.replace(FILE_EXTENSION_PATTERN, '')),
   ];

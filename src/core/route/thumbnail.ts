@@ -2,6 +2,7 @@ import { RADIANS_PER_DEGREE, wrapAngleDeg } from '../geo/angles';
 import { METERS_PER_DEGREE } from '../geo/sphere';
 import type { BoundingBox } from '../geo/types';
 import { findFloorIndex } from '../math';
+import type { RouteLine } from './joinTracks';
 import { getTotalDistanceM } from './routePoints';
 import { simplifyPolyline } from './simplifyPolyline';
 import type { RoutePoints, ThumbnailPoint } from './types';
@@ -14,8 +15,13 @@ const THUMBNAIL_TOLERANCE = 0.35;
 /** Bounds both the work and the size of the stored record. */
 const SAMPLE_INTERVAL_COUNT = 256;
 
+interface Thumbnail {
+  points: ThumbnailPoint[];
+  gapIndices: number[];
+}
+
 /** Returns the outline of the route with its true proportions. */
-export function createThumbnail(points: RoutePoints, bbox: BoundingBox): ThumbnailPoint[] {
+export function createThumbnail({ points, gapIndices }: RouteLine, bbox: BoundingBox): Thumbnail {
   const [minLon, minLat, maxLon, maxLat] = bbox;
   const centerLat = (minLat + maxLat) / 2;
   const centerLon = (minLon + maxLon) / 2;
@@ -29,10 +35,19 @@ export function createThumbnail(points: RoutePoints, bbox: BoundingBox): Thumbna
   const lat = sampleIndices.map((index) => points.lat[index]);
   const lon = sampleIndices.map((index) => points.lon[index]);
   const toleranceM = (THUMBNAIL_TOLERANCE / unitsPerDegree) * METERS_PER_DEGREE;
-  return simplifyPolyline({ lat, lon }, toleranceM).map((index) => [
-    toCoordinate(wrapAngleDeg(lon[index] - centerLon) * lonScale),
-    toCoordinate(centerLat - lat[index]),
-  ]);
+  const gapIndexSet = new Set(gapIndices);
+  const isGapStart = (index: number): boolean => gapIndexSet.has(sampleIndices[index]);
+  const cornerIndices = new Set(simplifyPolyline({ lat, lon }, toleranceM));
+  const keptIndices = [...sampleIndices.keys()].filter(
+    (index) => cornerIndices.has(index) || isGapStart(index) || isGapStart(index - 1),
+  );
+  return {
+    points: keptIndices.map((index) => [
+      toCoordinate(wrapAngleDeg(lon[index] - centerLon) * lonScale),
+      toCoordinate(centerLat - lat[index]),
+    ]),
+    gapIndices: [...keptIndices.keys()].filter((index) => isGapStart(keptIndices[index])),
+  };
 }
 
 /** Returns both ends of the segments at even distances, so that a long segment keeps its corners. */

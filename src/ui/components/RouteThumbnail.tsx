@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path, Polyline } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 
 import type { ThumbnailPoint } from '@core/route/types';
 
@@ -20,6 +20,8 @@ interface RouteThumbnailProps {
   isWide?: boolean;
   /** Draws the start dot at the last point. */
   isReversed?: boolean;
+  /** Each index `i` draws the segment from point `i` to `i + 1` dashed. */
+  gapIndices?: number[];
 }
 
 export function RouteThumbnail({
@@ -27,6 +29,7 @@ export function RouteThumbnail({
   size,
   isWide = false,
   isReversed = false,
+  gapIndices = [],
 }: RouteThumbnailProps): ReactNode {
   const colors = useColors();
   const margin = isWide ? 12 : 16;
@@ -34,6 +37,14 @@ export function RouteThumbnail({
   const unitsPerDp = viewBoxSize / size;
   const lineWidth = (isWide ? 4 : 2.2) * unitsPerDp;
   const start = points.at(isReversed ? -1 : 0);
+  const trackPath = points
+    .map(
+      (point, index) => (index === 0 || gapIndices.includes(index - 1) ? 'M' : 'L') + point.join(),
+    )
+    .join('');
+  const gapPath = gapIndices
+    .map((index) => `M${points[index].join()}L${points[index + 1].join()}`)
+    .join('');
   return (
     <Card
       aria-hidden
@@ -54,8 +65,16 @@ export function RouteThumbnail({
               strokeWidth={unitsPerDp}
             />
           )}
-          <Polyline
-            points={points.join(' ')}
+          {gapIndices.length > 0 && (
+            <Path
+              d={gapPath}
+              stroke={colors.routeLine}
+              strokeWidth={lineWidth / 2}
+              strokeDasharray={[lineWidth, lineWidth]}
+            />
+          )}
+          <Path
+            d={trackPath}
             fill="none"
             stroke={colors.routeLine}
             strokeWidth={lineWidth}
