@@ -46,6 +46,8 @@ export type OverlayLayer =
 export interface MapOverlay {
   id: string;
   geoJson: string;
+  /** Simplification tolerance in dp. MapLibre omits any line that is shorter than it. */
+  tolerance?: number;
   layers: OverlayLayer[];
 }
 

@@ -10,6 +10,7 @@ function getSource(overlay: MapOverlay): SourceSpecification {
   const source = sourceByOverlay.get(overlay) ?? {
     type: 'geojson',
     data: JSON.parse(overlay.geoJson) as GeoJSON.FeatureCollection,
+    ...(overlay.tolerance !== undefined && { tolerance: overlay.tolerance }),
   };
   sourceByOverlay.set(overlay, source);
   return source;

@@ -11,7 +11,7 @@ export const NativeOverlay = memo(function NativeOverlay({
   overlay,
 }: NativeOverlayProps): ReactElement {
   return (
-    <GeoJSONSource id={overlay.id} data={overlay.geoJson}>
+    <GeoJSONSource id={overlay.id} data={overlay.geoJson} tolerance={overlay.tolerance}>
       {overlay.layers.map((layer) => (
         <Layer key={layer.id} {...layer} />
       ))}
