@@ -1,17 +1,24 @@
 import { createTileLookup, listTiles } from './tileRanges';
 import type { TileCoordinate, TileCoverage } from './types';
 
-/** Returns one array for each zoom level, lowest first. Tiles next to the route lead each level. */
-export function listDownloadLevels({ ranges, priorityRanges }: TileCoverage): TileCoordinate[][] {
-  const hasPriority = createTileLookup(priorityRanges);
-  const zooms = [...new Set(ranges.map((range) => range.z))];
+interface PlannedTile {
+  tile: TileCoordinate;
+  isNearRoute: boolean;
+}
 
-  return zooms.map((z) => {
-    const priorityTiles: TileCoordinate[] = [];
-    const otherTiles: TileCoordinate[] = [];
-    for (const tile of listTiles(ranges.filter((range) => range.z === z))) {
-      (hasPriority(tile) ? priorityTiles : otherTiles).push(tile);
-    }
-    return priorityTiles.concat(otherTiles);
-  });
+/** Returns the zoom levels of `coverage` in download order: lowest first. */
+export function listCoverageZooms({ ranges }: TileCoverage): number[] {
+  return [...new Set(ranges.map((range) => range.z))];
+}
+
+/** Returns the tiles of zoom `z` in download order: those next to the route first. */
+export function listLevelTiles({ ranges, priorityRanges }: TileCoverage, z: number): PlannedTile[] {
+  const hasPriority = createTileLookup(priorityRanges.filter((range) => range.z === z));
+  const nearTiles: PlannedTile[] = [];
+  const otherTiles: PlannedTile[] = [];
+  for (const tile of listTiles(ranges.filter((range) => range.z === z))) {
+    const isNearRoute = hasPriority(tile);
+    (isNearRoute ? nearTiles : otherTiles).push({ tile, isNearRoute });
+  }
+  return nearTiles.concat(otherTiles);
 }

@@ -1,5 +1,5 @@
 import type { LatLon } from '@core/geo/types';
-import { isAreaReady } from '@core/tiles/areaStatus';
+import { isAreaReady } from '@core/tiles/offlineArea';
 import { containsTile, findTileAt } from '@core/tiles/tileRanges';
 import type { MapAvailability, OfflineArea } from '@core/tiles/types';
 
