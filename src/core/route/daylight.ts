@@ -1,43 +1,66 @@
-import { getTimes } from 'suncalc';
+import { getTimes, type SunTimes } from 'suncalc';
 
 import type { LatLon } from '../geo/types';
+import { estimateReachM, estimateSection, type SectionEstimate } from './ahead';
+import type { RouteModel } from './routeModel';
 import { MAX_DAY_WALK_MINUTES } from './walkingTime';
 
 const MS_PER_MINUTE = 60_000;
 const HALF_DAY_MS = 12 * 60 * MS_PER_MINUTE;
 
-/** `minutesToSunset` is negative once the sun has set. */
 export type Daylight =
   | { kind: 'polarDay' }
   | { kind: 'polarNight' }
-  | { kind: 'sunset'; sunsetMs: number; minutesToSunset: number };
+  | { kind: 'sunHasSet' | 'finishBeforeSunset'; sunsetMs: number }
+  | { kind: 'finishAfterSunset'; sunsetMs: number; overrunMinutes: number }
+  | { kind: 'multiDay'; sunsetMs: number; reachM: number };
 
-export interface FinishForecast {
-  daylight: Daylight;
+/** The rest of the route, set against today's light. */
+export interface FinishForecast extends SectionEstimate {
   /** Null when the walk takes more than a day, so that a clock time would mislead. */
   finishMs: number | null;
+  daylight: Daylight;
 }
 
-/**
- * Relates the remaining walk to the solar day at `position` that contains `timeMs`. The solar day
- * keeps the result independent of the phone's time zone.
- */
-export function forecastFinish(
-  position: LatLon,
-  timeMs: number,
-  walkingTimeMinutes: number,
-): FinishForecast {
-  const { sunset, solarNoon, alwaysDown } = getTimes(new Date(timeMs), position.lat, position.lon);
-  const nonstopFinishMs = timeMs + walkingTimeMinutes * MS_PER_MINUTE;
-  const isMultiDay =
-    walkingTimeMinutes > MAX_DAY_WALK_MINUTES &&
-    nonstopFinishMs > solarNoon.getTime() + HALF_DAY_MS;
-  const finishMs = isMultiDay ? null : nonstopFinishMs;
+interface Progress {
+  distanceAlongM: number;
+  position: LatLon;
+  timeMs: number;
+}
 
-  if (sunset === null) {
-    return { daylight: { kind: alwaysDown ? 'polarNight' : 'polarDay' }, finishMs };
-  }
+/** "Today" is the solar day at `position`, which does not depend on the phone's time zone. */
+export function forecastFinish(model: RouteModel, progress: Progress): FinishForecast {
+  const { distanceAlongM, position, timeMs } = progress;
+  const remainder = estimateSection(model, distanceAlongM, model.distanceM);
+  const sunTimes = getTimes(new Date(timeMs), position.lat, position.lon);
+  const nonstopFinishMs = timeMs + remainder.walkingTimeMinutes * MS_PER_MINUTE;
+  const isMultiDay =
+    remainder.walkingTimeMinutes > MAX_DAY_WALK_MINUTES &&
+    nonstopFinishMs > sunTimes.solarNoon.getTime() + HALF_DAY_MS;
+  const finishMs = isMultiDay ? null : nonstopFinishMs;
+  return {
+    ...remainder,
+    finishMs,
+    daylight: classifyDaylight(model, progress, sunTimes, finishMs),
+  };
+}
+
+function classifyDaylight(
+  model: RouteModel,
+  { distanceAlongM, timeMs }: Progress,
+  { sunset, alwaysDown }: SunTimes,
+  finishMs: number | null,
+): Daylight {
+  if (sunset === null) return { kind: alwaysDown ? 'polarNight' : 'polarDay' };
+
   const sunsetMs = sunset.getTime();
-  const minutesToSunset = (sunsetMs - timeMs) / MS_PER_MINUTE;
-  return { daylight: { kind: 'sunset', sunsetMs, minutesToSunset }, finishMs };
+  if (timeMs >= sunsetMs) return { kind: 'sunHasSet', sunsetMs };
+  if (finishMs === null) {
+    const reachM = estimateReachM(model, distanceAlongM, (sunsetMs - timeMs) / MS_PER_MINUTE);
+    return { kind: 'multiDay', sunsetMs, reachM };
+  }
+  const overrunMinutes = (finishMs - sunsetMs) / MS_PER_MINUTE;
+  return overrunMinutes > 0
+    ? { kind: 'finishAfterSunset', sunsetMs, overrunMinutes }
+    : { kind: 'finishBeforeSunset', sunsetMs };
 }
