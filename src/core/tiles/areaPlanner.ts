@@ -4,7 +4,7 @@ import type { BoundingBox } from '../geo/types';
 import type { RoutePoints } from '../route/types';
 import { computeCorridorRanges, sampleRoute } from './corridor';
 import { clampLatitude, computeTileWidthM, convertLatToTileY } from './mercator';
-import { computeBoxRanges, countTiles } from './tileRanges';
+import { computeBoxRanges, computeRangeBounds, countTiles } from './tileRanges';
 import type { AreaSelection, TileCoverage, TileRange } from './types';
 
 /** Distance that an area extends beyond its route. */
@@ -19,6 +19,9 @@ const PRIORITY_BUFFER = { bufferM: 250, bufferTiles: 0 };
 const OVERVIEW_SPAN_TILES = 0.5;
 const OVERVIEW_LEVEL_COUNT = 3;
 
+/** A corridor is outlined by tiles of about 2 dp, with the whole route in view. */
+const OUTLINE_SPAN_TILES = 200;
+
 /** Computes the tiles of the areas that can be saved for one route. */
 export interface AreaPlanner {
   /** The route's bounding box plus `AREA_BUFFER_M`. */
@@ -28,6 +31,8 @@ export interface AreaPlanner {
   /** Returns every tile to download: overview tiles, then the selected zoom levels. */
   computeRanges: (selection: AreaSelection) => TileRange[];
   computeCoverage: (selection: AreaSelection) => TileCoverage;
+  /** Returns boxes whose union shows the area on a map. */
+  computeOutlineBoxes: (shape: AreaShape) => BoundingBox[];
 }
 
 export function createAreaPlanner(points: RoutePoints, routeBbox: BoundingBox): AreaPlanner {
@@ -62,6 +67,11 @@ export function createAreaPlanner(points: RoutePoints, routeBbox: BoundingBox): 
         computeCorridorRanges(sampledRoute, z, PRIORITY_BUFFER),
       ),
     }),
+    computeOutlineBoxes(shape) {
+      if (shape === 'box') return [bbox];
+      const z = Math.min(computeFitZoom(bbox, OUTLINE_SPAN_TILES), DEFAULT_SELECTION.maxZoom);
+      return getCorridorRanges(z).map(computeRangeBounds);
+    },
   };
 }
 
@@ -83,14 +93,19 @@ function addBuffer([minLon, minLat, maxLon, maxLat]: BoundingBox): BoundingBox {
   ];
 }
 
-/** Returns the tiles below `minZoom` that a map needs to show all of `bbox` at once. */
-function computeOverviewRanges(bbox: BoundingBox, minZoom: number): TileRange[] {
+/** Returns the highest zoom at which `bbox` spans at most `spanTiles` in each direction. */
+function computeFitZoom(bbox: BoundingBox, spanTiles: number): number {
   const [minLon, minLat, maxLon, maxLat] = bbox;
   const spanAtZoomZero = Math.max(
     (maxLon - minLon) / 360,
     convertLatToTileY(minLat, 0) - convertLatToTileY(maxLat, 0),
   );
-  const firstZoom = Math.max(0, Math.floor(Math.log2(OVERVIEW_SPAN_TILES / spanAtZoomZero)));
+  return Math.max(0, Math.floor(Math.log2(spanTiles / spanAtZoomZero)));
+}
+
+/** Returns the tiles below `minZoom` that a map needs to show all of `bbox` at once. */
+function computeOverviewRanges(bbox: BoundingBox, minZoom: number): TileRange[] {
+  const firstZoom = computeFitZoom(bbox, OVERVIEW_SPAN_TILES);
   const lastZoom = Math.min(firstZoom + OVERVIEW_LEVEL_COUNT, minZoom) - 1;
   return listZooms(firstZoom, lastZoom).flatMap((z) => computeBoxRanges(bbox, z));
 }

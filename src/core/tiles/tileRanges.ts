@@ -1,5 +1,10 @@
 import type { BoundingBox, LatLon } from '../geo/types';
-import { convertLatToTileY, convertLonToTileX } from './mercator';
+import {
+  convertLatToTileY,
+  convertLonToTileX,
+  convertTileXToLon,
+  convertTileYToLat,
+} from './mercator';
 import type { TileCoordinate, TileRange } from './types';
 
 export type TilePredicate = (tile: TileCoordinate) => boolean;
@@ -10,7 +15,7 @@ export function getTileKey({ z, x, y }: TileCoordinate): string {
 }
 
 /** Returns the equivalent column in [0, 2^`z`). */
-export function wrapTileX(x: number, z: number): number {
+function wrapTileX(x: number, z: number): number {
   const columnCount = 2 ** z;
   return ((x % columnCount) + columnCount) % columnCount;
 }
@@ -38,6 +43,15 @@ export function computeBoxRanges(bbox: BoundingBox, z: number): TileRange[] {
   return [
     { z, minX, maxX: columnCount - 1, minY, maxY },
     { z, minX: 0, maxX: maxX - columnCount, minY, maxY },
+  ];
+}
+
+export function computeRangeBounds({ z, minX, maxX, minY, maxY }: TileRange): BoundingBox {
+  return [
+    convertTileXToLon(minX, z),
+    convertTileYToLat(maxY + 1, z),
+    convertTileXToLon(maxX + 1, z),
+    convertTileYToLat(minY, z),
   ];
 }
 

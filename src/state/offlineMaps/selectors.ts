@@ -1,4 +1,5 @@
 import type { LatLon } from '@core/geo/types';
+import { clamp } from '@core/math';
 import { isAreaReady } from '@core/tiles/offlineArea';
 import { containsTile, findTileAt } from '@core/tiles/tileRanges';
 import type { MapAvailability, OfflineArea } from '@core/tiles/types';
@@ -15,10 +16,19 @@ export function selectMapAvailability(state: OfflineMapState, routeId: string): 
   return isAreaReady(area) ? 'ready' : 'partial';
 }
 
-/** True when `position` is inside a saved area, measured at that area's most detailed zoom. */
-export function selectIsPositionDownloaded(state: OfflineMapState, position: LatLon): boolean {
+export function selectTimeLeftMs(state: OfflineMapState, area: OfflineArea): number | null {
+  return area.status === 'downloading' ? state.timeLeftMs : null;
+}
+
+/** True when `position` is inside a saved area, at the area's zoom nearest to `tileZoom`. */
+export function selectIsPositionDownloaded(
+  state: OfflineMapState,
+  position: LatLon,
+  tileZoom: number,
+): boolean {
   return state.areas.some((area) => {
     const coverage = state.coverageByAreaId.get(area.id);
-    return coverage && containsTile(coverage.ranges, findTileAt(position, area.maxZoom));
+    const tile = findTileAt(position, clamp(tileZoom, area.minZoom, area.maxZoom));
+    return coverage && containsTile(coverage.ranges, tile);
   });
 }

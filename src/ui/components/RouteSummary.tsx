@@ -16,6 +16,7 @@ export const SUMMARY_TEXT_INSET = THUMBNAIL_SIZE + SPACING.md;
 interface RouteSummaryProps {
   name: string;
   figures: string;
+  figuresVariant?: 'bodyMedium' | 'caption';
   chip: StatusChipProps;
   isoTimestamp: string;
   thumbnailPoints: ThumbnailPoint[];
@@ -26,6 +27,7 @@ interface RouteSummaryProps {
 export function RouteSummary({
   name,
   figures,
+  figuresVariant = 'bodyMedium',
   chip,
   isoTimestamp,
   thumbnailPoints,
@@ -39,7 +41,7 @@ export function RouteSummary({
         <AppText variant="heading" numberOfLines={2}>
           {name}
         </AppText>
-        <AppText variant="bodyMedium">{figures}</AppText>
+        <AppText variant={figuresVariant}>{figures}</AppText>
         <View style={styles.status}>
           <StatusChip {...chip} />
           <AppText variant="caption" color="onSurfaceVariant">

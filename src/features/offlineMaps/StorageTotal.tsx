@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatByteSize, joinMeasurement } from '@core/format/measurements';
+import { formatCount } from '@core/format/numbers';
+import { useOfflineMapStore } from '@state/storeHooks';
+import { AppText } from '@ui/components/AppText';
+
+export function StorageTotal(): ReactNode {
+  const totalBytes = useOfflineMapStore((state) => state.storageUsage?.totalBytes);
+  const areaCount = useOfflineMapStore(
+    ({ areas, unreadableAreaIds }) => areas.length + unreadableAreaIds.length,
+  );
+  const total = totalBytes === undefined ? '… MB' : joinMeasurement(formatByteSize(totalBytes));
+  const caption = `used by ${formatCount(areaCount, 'map')}`;
+  return (
+    <View
+      accessible
+      aria-label={totalBytes === undefined ? 'Measuring storage' : `${total} ${caption}`}
+      style={styles.total}
+    >
+      <AppText variant="display">{total}</AppText>
+      <AppText color="onSurfaceVariant">{caption}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
+});
