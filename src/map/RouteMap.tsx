@@ -2,12 +2,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { BoundingBox } from '@core/geo/types';
-import {
-  type MapCamera,
-  type MapViewport,
-  type MapViewProps,
-  MIN_MAP_ZOOM,
-} from '@services/mapView';
+import type { MapViewProps } from '@services/mapView';
 import { useServices } from '@state/storeHooks';
 import { useColors } from '@ui/theme';
 
@@ -20,8 +15,6 @@ import { type CameraMode, useMapCamera } from './useMapCamera';
 import { type MapContent, useMapOverlays } from './useMapOverlays';
 import { useViewTiles } from './useViewTiles';
 
-const HIGHLIGHT_TRANSITION_MS = 400;
-
 interface RouteMapProps
   extends MapContent, Partial<Pick<MapViewProps, 'onGestureStart' | 'onGestureEnd'>> {
   padding: MapPadding;
@@ -29,12 +22,6 @@ interface RouteMapProps
   fitBounds?: BoundingBox;
   cameraMode?: CameraMode;
   hasScaleBar?: boolean;
-}
-
-/** The viewport that a gesture produced, and the camera that it overrode. */
-interface GestureResult {
-  viewport: MapViewport;
-  overriddenCamera: MapCamera | null;
 }
 
 /** The map of one route, on the stored tiles. It fills its parent. */
@@ -52,7 +39,6 @@ export function RouteMap({
   const colors = useColors();
   const windowSize = useWindowDimensions();
   const [size, setSize] = useState<MapSize>(windowSize);
-  const [gesture, setGesture] = useState<GestureResult | null>(null);
 
   const highlightBounds = useMemo(
     () =>
@@ -60,25 +46,23 @@ export function RouteMap({
       computeSliceBounds(model, range.startDistanceM, range.startDistanceM + range.lengthM),
     [model, range],
   );
-  const camera = useMapCamera({
+  const { camera, viewport, setGestureViewport } = useMapCamera({
     mode: cameraMode,
     bounds: fitBounds ?? highlightBounds ?? model.bbox,
-    fitDurationMs: range ? HIGHLIGHT_TRANSITION_MS : 0,
     size,
     padding,
   });
-  const isGestureCurrent = gesture && (camera === null || camera === gesture.overriddenCamera);
-  const viewport = isGestureCurrent ? gesture.viewport : camera;
   const baseMap = useBaseMap();
-  const overlays = useMapOverlays(content, viewport?.zoom ?? MIN_MAP_ZOOM);
+  const overlays = useMapOverlays(content, viewport.zoom);
   useViewTiles(viewport, size);
 
   return (
     <View
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.missingTile }]}
       onLayout={({ nativeEvent: { layout } }) => {
+        const hasChanged = layout.width !== size.width || layout.height !== size.height;
         // A screen that is covered by another can report a size of 0.
-        if (layout.width > 0 && layout.height > 0) setSize(layout);
+        if (hasChanged && layout.height > 0) setSize(layout);
       }}
     >
       <MapView
@@ -87,22 +71,20 @@ export function RouteMap({
         overlays={overlays}
         camera={camera}
         onGestureStart={(gestureViewport) => {
-          setGesture({ viewport: gestureViewport, overriddenCamera: camera });
+          setGestureViewport(gestureViewport);
           onGestureStart?.(gestureViewport);
         }}
         onGestureEnd={(gestureViewport) => {
-          setGesture({ viewport: gestureViewport, overriddenCamera: camera });
+          setGestureViewport(gestureViewport);
           onGestureEnd?.(gestureViewport);
         }}
       />
-      {viewport && (
-        <MapFooter
-          viewport={viewport}
-          bottom={padding.bottom}
-          hasScaleBar={hasScaleBar}
-          hasCoverageChip={content.areaBoxes === undefined}
-        />
-      )}
+      <MapFooter
+        viewport={viewport}
+        bottom={padding.bottom}
+        hasScaleBar={hasScaleBar}
+        hasCoverageChip={content.areaBoxes === undefined}
+      />
     </View>
   );
 }

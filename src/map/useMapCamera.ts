@@ -1,49 +1,57 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { BoundingBox } from '@core/geo/types';
-import type { MapCamera } from '@services/mapView';
+import type { MapCamera, MapViewport } from '@services/mapView';
 
+import { chooseTransitionMs } from './geometry/transition';
 import { applyPadding, fitViewport, type MapPadding, type MapSize } from './geometry/viewport';
 
-/** `fit` shows the bounds, `free` leaves the map where it is, and a camera is centered on. */
-export type CameraMode = 'fit' | 'free' | MapCamera;
+/** `fit` shows the bounds and `free` leaves the map where it is. A viewport is shown as given. */
+export type CameraMode = 'fit' | 'free' | MapViewport;
 
 interface CameraOptions {
   mode: CameraMode;
   bounds: BoundingBox;
-  fitDurationMs: number;
   size: MapSize;
   padding: MapPadding;
 }
 
-/** Returns a camera that keeps its identity until the map has to move. */
-export function useMapCamera(options: CameraOptions): MapCamera | null {
-  const { mode, fitDurationMs } = options;
-  const [minLon, minLat, maxLon, maxLat] = options.bounds;
-  const { width, height } = options.size;
-  const { top, bottom } = options.padding;
-  const isMotionReduced = useReducedMotion();
+interface CameraState {
+  /** Keeps its identity until the map has to move. */
+  camera: MapCamera | null;
+  /** What the map shows: the result of the last camera or gesture. */
+  viewport: MapViewport;
+  setGestureViewport: (viewport: MapViewport) => void;
+}
 
+function useTargetViewport({ mode, bounds, size, padding }: CameraOptions): MapViewport | null {
+  const [minLon, minLat, maxLon, maxLat] = bounds;
+  const { width, height } = size;
+  const { top, bottom } = padding;
   return useMemo(() => {
     if (mode === 'free') return null;
-    const viewport =
-      mode === 'fit'
-        ? fitViewport([minLon, minLat, maxLon, maxLat], { width, height }, { top, bottom })
-        : applyPadding(mode, { top, bottom });
-    const durationMs = mode === 'fit' ? fitDurationMs : mode.durationMs;
-    return { ...viewport, durationMs: isMotionReduced ? 0 : durationMs };
-  }, [
-    mode,
-    minLon,
-    minLat,
-    maxLon,
-    maxLat,
-    width,
-    height,
-    top,
-    bottom,
-    fitDurationMs,
-    isMotionReduced,
-  ]);
+    if (mode !== 'fit') return applyPadding(mode, { top, bottom });
+    return fitViewport([minLon, minLat, maxLon, maxLat], { width, height }, { top, bottom });
+  }, [mode, minLon, minLat, maxLon, maxLat, width, height, top, bottom]);
+}
+
+export function useMapCamera(options: CameraOptions): CameraState {
+  const { bounds, size, padding } = options;
+  const isMotionReduced = useReducedMotion();
+  const target = useTargetViewport(options);
+  const [viewport, setViewport] = useState(target ?? fitViewport(bounds, size, padding));
+  const [move, setMove] = useState({ target, size, durationMs: 0 });
+
+  if (target !== move.target) {
+    const isAnimated = target !== null && !isMotionReduced && size === move.size;
+    setMove({ target, size, durationMs: isAnimated ? chooseTransitionMs(viewport, target) : 0 });
+    if (target) setViewport(target);
+  }
+
+  const camera = useMemo(
+    () => move.target && { ...move.target, durationMs: move.durationMs },
+    [move],
+  );
+  return { camera, viewport, setGestureViewport: setViewport };
 }
