@@ -39,7 +39,10 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/device/**/*.test.ts'],
-    setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpPhoneTests.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/dev/testing/setUpNativeModules.ts',
+      '<rootDir>/dev/testing/setUpPhoneTests.ts',
+    ],
   };
 }
 

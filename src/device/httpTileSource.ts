@@ -1,5 +1,5 @@
 import type { TileCoordinate } from '@core/tiles/types';
-import type { TileSource } from '@services/tileSource';
+import type { TileResponse, TileSource } from '@services/tileSource';
 
 /** The deepest zoom level that OpenTopoMap renders. */
 const DEFAULT_MAX_ZOOM = 17;
@@ -15,14 +15,21 @@ interface HttpTileSourceOptions {
 /** Fetches tiles from an XYZ server. Imports no native module, so it runs in any runtime. */
 export function createHttpTileSource(options: HttpTileSourceOptions): TileSource {
   const { maxZoom = DEFAULT_MAX_ZOOM, userAgent } = options;
-  const headers = userAgent === undefined ? undefined : { 'User-Agent': userAgent };
+
+  async function requestTile(tile: TileCoordinate, signal: AbortSignal): Promise<TileResponse> {
+    const response = await fetch(buildTileUrl(options, tile), {
+      credentials: 'omit',
+      headers: userAgent === undefined ? {} : { 'User-Agent': userAgent },
+      // Following a redirect would disclose the tile coordinate to another host.
+      redirect: 'manual',
+      signal,
+    });
+    return { status: response.status, bytes: new Uint8Array(await response.arrayBuffer()) };
+  }
+
   return {
     maxZoom,
-    async fetchTile(tile, signal) {
-      const url = buildTileUrl(options, tile);
-      const response = await fetch(url, { credentials: 'omit', headers, signal });
-      return { status: response.status, bytes: new Uint8Array(await response.arrayBuffer()) };
-    },
+    fetchTile: (tile, signal) => rejectOnAbort(requestTile(tile, signal), signal),
   };
 }
 
@@ -33,4 +40,15 @@ function buildTileUrl(options: HttpTileSourceOptions, { z, x, y }: TileCoordinat
     .replace('{z}', String(z))
     .replace('{x}', String(x))
     .replace('{y}', String(y));
+}
+
+/** On Android, Expo's `arrayBuffer()` resolves with the partial body after an abort. */
+function rejectOnAbort<Value>(promise: Promise<Value>, signal: AbortSignal): Promise<Value> {
+  return new Promise((resolve, reject) => {
+    const handleAbort = (): void => reject(new Error('The tile request was aborted'));
+    signal.addEventListener('abort', handleAbort);
+    void promise
+      .then(resolve, reject)
+      .finally(() => signal.removeEventListener('abort', handleAbort));
+  });
 }
