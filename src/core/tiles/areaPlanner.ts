@@ -5,7 +5,7 @@ import type { RoutePoints } from '../route/types';
 import { computeCorridorRanges, sampleRoute } from './corridor';
 import { clampLatitude, computeTileWidthM, convertLatToTileY } from './mercator';
 import { computeBoxRanges, computeRangeBounds, countTiles } from './tileRanges';
-import type { AreaSelection, TileCoverage, TileRange } from './types';
+import type { AreaSelection, AreaShape, TileCoverage, TileRange } from './types';
 
 /** Distance that an area extends beyond its route. */
 export const AREA_BUFFER_M = 1000;

@@ -3,7 +3,7 @@ import type { TileCoordinate, TileRange } from '@core/tiles/types';
 import type { FileInfo, FileStore } from '@services/fileStore';
 
 import { writeFileAtomically } from '../atomicWrite';
-import { createSerialQueue } from '../serialQueue';
+import { createSerialQueue } from '@core/serialQueue';
 import { createTimeSlicer } from '../timeSlicer';
 import { getColumnPath, listAllTiles, listStoredTiles, TILE_DIRECTORY } from './tileDirectory';
 

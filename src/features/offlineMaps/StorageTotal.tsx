@@ -5,6 +5,7 @@ import { formatByteSize, joinMeasurement } from '@core/format/measurements';
 import { formatCount } from '@core/format/numbers';
 import { useOfflineMapStore } from '@state/storeHooks';
 import { AppText } from '@ui/components/AppText';
+import { SPACING } from '@ui/tokens';
 
 export function StorageTotal(): ReactNode {
   const totalBytes = useOfflineMapStore((state) => state.storageUsage?.totalBytes);
