@@ -14,11 +14,14 @@ const MIN_WIDTH = 4;
 export function ChartHighlight({ climb, scale }: { climb: Climb; scale: ChartScale }): ReactNode {
   const colors = useColors();
   const startX = scale.getX(climb.startDistanceM);
-  const width = Math.max(scale.getX(getClimbEndM(climb)) - startX, MIN_WIDTH);
+  const width = Math.max(Math.round(scale.getX(getClimbEndM(climb)) - startX), MIN_WIDTH);
   return (
     <View style={styles.highlight}>
       <View style={[styles.mask, { width: startX, backgroundColor: colors.surface }]} />
-      <View style={[styles.range, { width, borderColor: colors.primary }]} />
+      <View
+        testID="chart-highlight"
+        style={[styles.range, { width, borderColor: colors.primary }]}
+      />
       <View style={[styles.mask, styles.endMask, { backgroundColor: colors.surface }]} />
     </View>
   );

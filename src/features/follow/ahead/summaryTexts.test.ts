@@ -1,0 +1,40 @@
+import { importModel } from '@dev/testing/modelBuilders';
+import { createGpx } from '@dev/testing/routeBuilders';
+import { TWO_HILL_GPX } from '@dev/testing/twoHillRoute';
+
+import { summarizeAhead } from './summaryTexts';
+
+const model = importModel(TWO_HILL_GPX);
+
+test('announces the next climb', () => {
+  expect(summarizeAhead(model, 4000, 'metric')).toEqual({
+    title: 'Next climb in 2.0 km',
+    caption: '↑ 500 m at 25% · 2 of 2',
+  });
+});
+
+test('switches to meters when very near', () => {
+  expect(summarizeAhead(model, 960, 'metric').title).toBe('Next climb in 40 m');
+});
+
+test('describes the finish after the last climb', () => {
+  expect(summarizeAhead(model, 9000, 'metric')).toEqual({
+    title: '1.0 km · 30 min',
+    caption: 'To the finish',
+  });
+});
+
+test('describes the next waypoint on a route without elevation', () => {
+  const gpxText = createGpx(
+    [
+      [0, 0],
+      [0, 5000],
+    ],
+    { waypoints: [{ name: 'Ford', offset: [0, 3000] }] },
+  );
+
+  expect(summarizeAhead(importModel(gpxText), 1000, 'metric')).toEqual({
+    title: '2.0 km · 30 min',
+    caption: 'To Ford',
+  });
+});
