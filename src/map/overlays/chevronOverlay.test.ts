@@ -1,0 +1,42 @@
+import type { RouteModel } from '@core/route/routeModel';
+import { createMapModel, parseFeatures } from '@dev/testing/mapBuilders';
+import type { Offset } from '@dev/testing/routeBuilders';
+
+import { createChevronOverlay, planChevrons } from './chevronOverlay';
+
+const ZOOM = 15;
+const NORTHWARD: Offset[] = [
+  [0, 0],
+  [0, 3000],
+];
+const OUT_AND_BACK: Offset[] = [...NORTHWARD, [0, 0]];
+
+function listBearingsDeg(model: RouteModel, coveredDistanceM: number | null = null) {
+  const series = planChevrons(model, ZOOM, coveredDistanceM);
+  const features = parseFeatures(createChevronOverlay(model, series, ZOOM, false).geoJson);
+  return [...new Set(features.map(({ properties }) => properties.bearingDeg))];
+}
+
+test('points in the walking direction', () => {
+  expect(listBearingsDeg(createMapModel(NORTHWARD))).toEqual([0]);
+});
+
+test('points the other way on a reversed route', () => {
+  expect(listBearingsDeg(createMapModel(NORTHWARD, { isReversed: true }))).toEqual([180]);
+});
+
+test('points only outward on the overview of an out-and-back', () => {
+  expect(listBearingsDeg(createMapModel(OUT_AND_BACK))).toEqual([0]);
+});
+
+test('points only homeward after the turn of an out-and-back', () => {
+  expect(listBearingsDeg(createMapModel(OUT_AND_BACK), 3100)).toEqual([180]);
+});
+
+test('draws no chevron on a gap', () => {
+  expect(listBearingsDeg(createMapModel(NORTHWARD, { gapIndices: [0] }))).toEqual([]);
+});
+
+test('draws no chevron past the finish', () => {
+  expect(listBearingsDeg(createMapModel(NORTHWARD), 3000)).toEqual([]);
+});
