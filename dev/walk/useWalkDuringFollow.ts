@@ -2,9 +2,7 @@ import { useEffect } from 'react';
 
 import { useFollowStore } from '@state/storeHooks';
 
-import type { WalkStore } from './walkStore';
-
-const FIX_INTERVAL_MS = 1000;
+import { FIX_INTERVAL_MS, type WalkStore } from './walkStore';
 
 /** Runs the simulated walk from Start following to Stop, on the route that the app follows. */
 export function useWalkDuringFollow(walkStore: WalkStore): void {

@@ -12,6 +12,8 @@ import {
   type WalkRoute,
 } from './walkerPosition';
 
+export const FIX_INTERVAL_MS = 1000;
+
 const WALKING_SPEED_MPS = 1.25;
 
 const WALKER_AT_START: Walker = {

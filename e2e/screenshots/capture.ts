@@ -1,0 +1,84 @@
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { expect, type FrameLocator, type Page } from '@playwright/test';
+
+import type { TileServer } from '@dev/tileServer/tileServer';
+
+import { test as appTest } from '../support/fixtures';
+import { PROJECT_DIRECTORY } from '../support/sharedConfig';
+
+export const LONG_ROUTE_NAME =
+  'The Great Western Watershed Traverse by way of Whitewater Gorge and Windmill Tor';
+
+/** Longer than the app's transitions. */
+const ANIMATION_MS = 500;
+/** Longer than the debounce with which the map shows new tiles. */
+const TILE_QUIET_PERIOD_MS = 1500;
+
+interface CaptureOptions {
+  /** Set it while a download runs, when requests never stop. */
+  skipTileWait?: boolean;
+}
+
+/**
+ * Writes screenshots/<viewport>/<name>-light.png and -dark.png. In a test tagged `@main` it also
+ * writes -imperial.png and -long-name.png.
+ */
+type CaptureScreen = (name: string, options?: CaptureOptions) => Promise<void>;
+
+async function waitForTiles(tileServer: TileServer) {
+  let requestCount: number;
+  do {
+    requestCount = tileServer.getRequests().length;
+    await sleep(TILE_QUIET_PERIOD_MS);
+  } while (tileServer.getRequests().length !== requestCount);
+}
+
+async function waitForStillFrame(app: FrameLocator) {
+  await sleep(ANIMATION_MS);
+  await expect(app.locator('[data-testid=map]:not([data-idle=true]):visible')).toHaveCount(0);
+}
+
+/** Renames the newest route, if there is one, and resolves to its previous name. */
+function renameNewestRoute(page: Page, name: string) {
+  return page.evaluate(async (nextName) => {
+    const { routes, updateRoute } = window.simulator.appStores.routeStore.getState();
+    const route = routes.at(0);
+    if (route) await updateRoute(route.id, { name: nextName });
+    return route?.name;
+  }, name);
+}
+
+export const test = appTest.extend<{ captureScreen: CaptureScreen }>({
+  async captureScreen({ page, app, simulator, tileServer }, provide, { project, tags }) {
+    async function writeScreenshot(fileName: string) {
+      await waitForStillFrame(app);
+      await page.screenshot({
+        path: path.join(PROJECT_DIRECTORY, 'screenshots', project.name, `${fileName}.png`),
+        style: '#panel { display: none }',
+      });
+    }
+
+    async function writeMainVariants(name: string) {
+      await simulator.updateSettings({ units: 'imperial' });
+      await writeScreenshot(`${name}-imperial`);
+      await simulator.updateSettings({ units: 'metric' });
+
+      const previousName = await renameNewestRoute(page, LONG_ROUTE_NAME);
+      if (previousName === undefined) return;
+      await writeScreenshot(`${name}-long-name`);
+      await renameNewestRoute(page, previousName);
+    }
+
+    await provide(async (name, { skipTileWait = false } = {}) => {
+      const hasMap = (await app.locator('[data-testid=map]:visible').count()) > 0;
+      if (hasMap && !skipTileWait) await waitForTiles(tileServer);
+      await writeScreenshot(`${name}-light`);
+      await page.emulateMedia({ colorScheme: 'dark' });
+      await writeScreenshot(`${name}-dark`);
+      await page.emulateMedia({ colorScheme: 'light' });
+      if (tags.includes('@main')) await writeMainVariants(name);
+    });
+  },
+});

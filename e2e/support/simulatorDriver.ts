@@ -1,0 +1,146 @@
+import type { Page } from '@playwright/test';
+
+import { interpolate } from '@core/math';
+import type { Settings } from '@core/settings/settings';
+import type { PhoneEvent, PhoneState } from '@dev/browser/phoneStore';
+import { getSampleImportPath } from '@dev/fakes/sampleDocuments';
+import { SAMPLE_ROUTES } from '@dev/samples/sampleRoutes';
+import { FIX_INTERVAL_MS, type WalkOptions } from '@dev/walk/walkStore';
+
+const WALK_STEP_M = 30;
+/** Long enough for the app to tell the passes of an overlapping route apart, and for an arrival. */
+const APPROACH_DISTANCE_M = 240;
+/** The app needs three consecutive fixes to change its state. */
+const STATE_CHANGE_FIX_COUNT = 3;
+
+type PickedFile = string | { name: string; mimeType: string; buffer: Buffer };
+
+export type SimulatorDriver = ReturnType<typeof createSimulatorDriver>;
+
+function createPhoneDriver(page: Page) {
+  return {
+    setPhone: (patch: Partial<PhoneState>) =>
+      page.evaluate((value) => window.simulator.phoneStore.setState(value), patch),
+    /** `isoTime` needs a UTC offset. The clock keeps running from there. */
+    setClock: (isoTime: string) => page.clock.setSystemTime(isoTime),
+    /** Jumps ahead, and runs each timer that became due once. */
+    advanceClock: (durationMs: number) => page.clock.fastForward(durationMs),
+    async countEvents(kind: PhoneEvent['kind']) {
+      const events = await page.evaluate(() => window.simulator.phoneStore.getState().events);
+      return events.filter((event) => event.kind === kind).length;
+    },
+  };
+}
+
+function createAppDriver(page: Page) {
+  const app = page.frameLocator('iframe');
+  const startButton = app.getByRole('button', { name: 'Start following' });
+
+  async function waitForLaunch() {
+    await page
+      .getByLabel('Simulator')
+      .locator('h1')
+      .waitFor({ state: 'attached', timeout: 120_000 });
+  }
+
+  function openPath(path: string) {
+    return page.evaluate((href) => window.simulator.router.navigate(href), path);
+  }
+
+  async function pickFile(file: PickedFile) {
+    const fileChooser = page.waitForEvent('filechooser');
+    await app.getByRole('button', { name: 'Import a route' }).click();
+    await (await fileChooser).setFiles(file);
+  }
+
+  async function saveRoute() {
+    await app.getByRole('button', { name: 'Save route' }).click();
+    await startButton.waitFor();
+    return page.evaluate(() => window.simulator.appStores.routeStore.getState().routes[0].id);
+  }
+
+  return {
+    waitForLaunch,
+    openPath,
+    /** From Routes, picks a path or an in-memory file and stops at the import screen. */
+    pickFile,
+    /** Restarts the app. Stored data and the phone's settings are kept. */
+    async relaunchApp() {
+      await page.reload();
+      await waitForLaunch();
+    },
+    returnToRoutes: () => page.evaluate(() => window.simulator.router.dismissTo('/')),
+    updateSettings: (patch: Partial<Settings>) =>
+      page.evaluate(
+        (value) => window.simulator.appStores.settingsStore.getState().updateSettings(value),
+        patch,
+      ),
+    /** Stops at the import screen. */
+    openSample: (sample = SAMPLE_ROUTES[0]) => openPath(getSampleImportPath(sample.fileName)),
+    /** Ends on Route Detail, and resolves to the route's id. */
+    async importSample(sample = SAMPLE_ROUTES[0]) {
+      await openPath(getSampleImportPath(sample.fileName));
+      return saveRoute();
+    },
+    /** Starts on Routes, ends on Route Detail, and resolves to the route's id. */
+    async importFile(file: PickedFile) {
+      await pickFile(file);
+      return saveRoute();
+    },
+  };
+}
+
+/** Each movement needs Follow to be open, and leaves the walker standing still. */
+function createWalkDriver(page: Page) {
+  function setWalk(patch: Partial<WalkOptions>) {
+    return page.evaluate((value) => window.simulator.walkStore.setState(value), patch);
+  }
+
+  async function emitFix(patch: Partial<WalkOptions>) {
+    await setWalk({ ...patch, isWalking: false });
+    await page.clock.fastForward(FIX_INTERVAL_MS);
+  }
+
+  /** Waits for Follow to start. */
+  async function getRouteDistanceM() {
+    const distanceHandle = await page.waitForFunction(
+      () => window.simulator.walkStore.getState().route?.points.cumDistM.at(-1) ?? 0,
+    );
+    return distanceHandle.jsonValue();
+  }
+
+  async function walkBetween(startM: number, endM: number) {
+    await getRouteDistanceM();
+    const stepCount = Math.max(1, Math.ceil(Math.abs(endM - startM) / WALK_STEP_M));
+    for (let step = 0; step <= stepCount; step += 1) {
+      const distanceAlongM = interpolate(startM, endM, step / stepCount);
+      await emitFix({ distanceAlongM, offsetM: 0, targetOffsetM: 0, isBackward: endM < startM });
+    }
+  }
+
+  async function leaveRoute(offsetM: number) {
+    await getRouteDistanceM();
+    await page.evaluate(
+      (value) => window.simulator.walkStore.getState().leaveRoute(value),
+      offsetM,
+    );
+    for (let count = 0; count < STATE_CHANGE_FIX_COUNT; count += 1) await emitFix({ offsetM });
+  }
+
+  return {
+    setWalk,
+    walkBetween,
+    leaveRoute,
+    rejoinRoute: () => emitFix({ offsetM: 0, targetOffsetM: 0 }),
+    /** Walks the last stretch up to `distanceAlongM`. Infinity is the end of the route. */
+    async placeWalker(distanceAlongM: number) {
+      const endM = Math.min(distanceAlongM, await getRouteDistanceM());
+      await walkBetween(Math.max(0, endM - APPROACH_DISTANCE_M), endM);
+    },
+  };
+}
+
+/** Drives dev/browser through `window.simulator`, without the panel. */
+export function createSimulatorDriver(page: Page) {
+  return { ...createPhoneDriver(page), ...createAppDriver(page), ...createWalkDriver(page) };
+}
