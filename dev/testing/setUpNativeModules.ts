@@ -1,7 +1,10 @@
-// jest-expo lacks these Android-only modules, without which expo-notifications cannot be imported
-// and so cannot be mocked automatically.
+// `jest.mock('expo-notifications')` imports the real package to derive the mock from it.
+
+// jest-expo lacks these two Android modules, which that import requires.
 Object.assign(globalThis.expo.modules, {
   ExpoNotificationChannelGroupManager: {},
   ExpoNotificationChannelManager: {},
-  ExpoTopicSubscriptionModule: {},
 });
+
+// jest-expo identifies itself as Expo Go, about which that import warns.
+jest.mock('expo/src/environment/ExpoGo');
