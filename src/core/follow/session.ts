@@ -26,7 +26,7 @@ export interface WayBack {
 /** One possible answer to where along the route the hiker is. */
 export interface ProgressHypothesis {
   distanceAlongM: number;
-  /** Accumulated path cost in meters, relative to the best hypothesis. */
+  /** Cost of the cheapest path that ends here, accumulated since the first step. */
   cost: number;
 }
 

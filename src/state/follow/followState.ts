@@ -23,7 +23,7 @@ export interface FollowSnapshot {
   session: FollowSession | null;
   /** Null until the first check has finished. */
   locationAccess: LocationAccess | null;
-  /** True when GPS could not be started although access is granted. Nothing is left running. */
+  /** True when a location call has failed unexpectedly. Nothing is left running. */
   hasStartFailed: boolean;
   /** Smoothed compass heading, else the GPS course, else null. It changes in steps over 5°. */
   headingDeg: number | null;
@@ -32,6 +32,18 @@ export interface FollowSnapshot {
   /** True from start until the hiker answers. Show the offer once location access is granted. */
   isBackgroundOfferPending: boolean;
 }
+
+export const IDLE_SNAPSHOT: FollowSnapshot = {
+  routeId: null,
+  model: null,
+  session: null,
+  locationAccess: null,
+  hasStartFailed: false,
+  headingDeg: null,
+  orientation: 'north',
+  backgroundAlertStatus: 'off',
+  isBackgroundOfferPending: false,
+};
 
 export interface FollowState extends FollowSnapshot {
   /** Refreshed on every return to the foreground, also outside Follow. */
@@ -53,7 +65,7 @@ export interface FollowState extends FollowSnapshot {
   muteUntilRejoin: () => void;
   unmuteAlerts: () => void;
   /** Stores the opposite direction with the route, and goes on following. */
-  reverseRoute: () => Promise<Result<null, 'writeFailed'>>;
+  reverseRoute: () => Promise<Result<null, 'unreadable' | 'writeFailed' | 'notFound'>>;
   dismissReverseOffer: () => void;
   /** Asks for the notification permission and turns the setting on. Also retries after `failed`. */
   enableBackgroundAlerts: () => Promise<void>;

@@ -1,0 +1,97 @@
+import { computeDistanceM } from '../geo/sphere';
+import { clamp } from '../math';
+import { getPosition, getTotalDistanceM, interpolatePosition } from '../route/routePoints';
+import type { RoutePoints } from '../route/types';
+import type { Fix } from './fix';
+import { matchProgress } from './progressMatcher';
+import type { FollowedRoute, FollowSession } from './session';
+
+/** A larger change of `distanceAlongM` in one fix is a jump: a shortcut, an outage or another pass. */
+const MAX_CONTINUOUS_ADVANCE_M = 60;
+
+const REVERSE_OFFER_SHOW_M = 150;
+const REVERSE_OFFER_HIDE_M = 100;
+
+const ARRIVAL_DISTANCE_M = 30;
+/** Keeps a session that starts beside the end, as on a loop, from arriving at once. */
+const ARRIVAL_MIN_ADVANCE_M = 100;
+const ARRIVAL_EXIT_DISTANCE_M = 100;
+
+/** Applies a fix that is on the route to progress, the reverse offer and arrival. */
+export function updateProgress(
+  session: FollowSession,
+  fix: Fix,
+  route: FollowedRoute,
+): FollowSession {
+  const { matcher, projection } = matchProgress(route, session.matcher, fix, session.crossTrackM);
+  const { nearestIndex, distanceAlongM } = projection;
+  const previousAlongM = session.matcher ? session.distanceAlongM : distanceAlongM;
+  const deltaM = distanceAlongM - previousAlongM;
+  const isJump = Math.abs(deltaM) > MAX_CONTINUOUS_ADVANCE_M;
+  const advanceM = isJump ? measureJumpM(route.points, previousAlongM, distanceAlongM) : deltaM;
+  const backtrackM = clamp(session.backtrackM - (isJump ? 0 : deltaM), 0, REVERSE_OFFER_SHOW_M);
+  const nextSession = {
+    ...session,
+    matcher,
+    nearestIndex,
+    distanceAlongM,
+    netAdvanceM: session.netAdvanceM + advanceM,
+    backtrackM,
+    reverseOffer: getReverseOffer(session.reverseOffer, backtrackM),
+  };
+  return { ...nextSession, hasArrived: isAtEnd(nextSession, route.points) };
+}
+
+/** Mirrors progress onto `route`, which is the route of `session` in the opposite direction. */
+export function reverseProgress(session: FollowSession, { points }: FollowedRoute): FollowSession {
+  if (!session.matcher) return session;
+  const distanceAlongM = Math.max(getTotalDistanceM(points) - session.distanceAlongM, 0);
+  return {
+    ...session,
+    matcher: {
+      stepPosition: interpolatePosition(points, distanceAlongM),
+      hypotheses: [{ distanceAlongM, cost: 0 }],
+    },
+    nearestIndex: points.lat.length - 2 - session.nearestIndex,
+    distanceAlongM,
+    netAdvanceM: session.backtrackM,
+    backtrackM: 0,
+    reverseOffer: 'none',
+    hasArrived: false,
+  };
+}
+
+/** A jump counts only for its straight-line distance, since the route in between was not walked. */
+function measureJumpM(points: RoutePoints, startAlongM: number, endAlongM: number): number {
+  const start = interpolatePosition(points, startAlongM);
+  const end = interpolatePosition(points, endAlongM);
+  return Math.sign(endAlongM - startAlongM) * computeDistanceM(start, end);
+}
+
+function getReverseOffer(
+  previousOffer: FollowSession['reverseOffer'],
+  backtrackM: number,
+): FollowSession['reverseOffer'] {
+  switch (previousOffer) {
+    case 'none':
+      return backtrackM >= REVERSE_OFFER_SHOW_M ? 'visible' : 'none';
+    case 'visible':
+      return backtrackM > REVERSE_OFFER_HIDE_M ? 'visible' : 'none';
+    case 'dismissed':
+      return backtrackM > 0 ? 'dismissed' : 'none';
+  }
+}
+
+function isAtEnd(
+  { hasArrived, distanceAlongM, netAdvanceM }: FollowSession,
+  points: RoutePoints,
+): boolean {
+  const remainingM = getTotalDistanceM(points) - distanceAlongM;
+  if (!hasArrived) return remainingM <= ARRIVAL_DISTANCE_M && netAdvanceM >= ARRIVAL_MIN_ADVANCE_M;
+  // On a loop, the first meters of the route are as near to the end as the last ones.
+  const endToStartM = computeDistanceM(
+    getPosition(points, points.lat.length - 1),
+    getPosition(points, 0),
+  );
+  return Math.min(remainingM, endToStartM + distanceAlongM) < ARRIVAL_EXIT_DISTANCE_M;
+}

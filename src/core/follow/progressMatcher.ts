@@ -1,0 +1,118 @@
+/**
+ * Finds the hiker's own pass where a route overlaps itself, by online Viterbi decoding. The nearest
+ * point cannot tell the two legs of an out-and-back apart; the history of movement can. Every cost
+ * is in meters.
+ */
+import { projectOntoRange, type RouteProjection } from '../geo/projection';
+import { computeDistanceM } from '../geo/sphere';
+import type { LatLon } from '../geo/types';
+import { findFloorIndex } from '../math';
+import { getTotalDistanceM } from '../route/routePoints';
+import type { FollowedRoute, MatcherState, ProgressHypothesis } from './session';
+
+/** Movement between two steps. It exceeds GPS noise, so that a rest adds no evidence. */
+const STEP_DISTANCE_M = 25;
+
+/** Each section of the route near the hiker contributes one candidate. */
+const SECTION_LENGTH_M = 20;
+
+/** How much farther than the nearest point of the route a candidate can be. */
+const CANDIDATE_MARGIN_M = 50;
+
+const CROSS_TRACK_WEIGHT = 2;
+
+/** Caps the cost of changing pass, at the cost of walking about 100 m the wrong way. */
+const JUMP_COST = 200;
+
+/** Prefers the shorter of two jumps. */
+const JUMP_COST_PER_METER = 0.002;
+
+/** Cost of starting at the end of the route instead of its start, so that a loop starts at 0. */
+const LATE_START_COST = 100;
+
+/** Bounds the work of a step on a route of many laps. */
+const MAX_HYPOTHESIS_COUNT = 32;
+
+/** Allows for a path that is longer than the straight line from the last step. */
+const PASS_RANGE_MARGIN_M = 10;
+
+/** `crossTrackM` is the distance from `position` to some point of the route. */
+export function matchProgress(
+  route: FollowedRoute,
+  previous: MatcherState | null,
+  position: LatLon,
+  crossTrackM: number,
+): { matcher: MatcherState; projection: RouteProjection } {
+  const matcher =
+    previous && computeDistanceM(previous.stepPosition, position) < STEP_DISTANCE_M
+      ? previous
+      : stepMatcher(route, previous, position, crossTrackM + CANDIDATE_MARGIN_M);
+  return { matcher, projection: projectOntoBestPass(route, matcher, position) };
+}
+
+function stepMatcher(
+  route: FollowedRoute,
+  previous: MatcherState | null,
+  position: LatLon,
+  radiusM: number,
+): MatcherState {
+  const movedM = previous ? computeDistanceM(previous.stepPosition, position) : 0;
+  const hypotheses = findCandidates(route, position, radiusM)
+    .map(({ distanceAlongM, crossTrackM }) => {
+      const pathCost = previous
+        ? computePathCost(previous.hypotheses, distanceAlongM, movedM)
+        : computeStartCost(route, distanceAlongM);
+      return { distanceAlongM, cost: pathCost + CROSS_TRACK_WEIGHT * crossTrackM };
+    })
+    .sort((first, second) => first.cost - second.cost)
+    .slice(0, MAX_HYPOTHESIS_COUNT);
+  return { stepPosition: position, hypotheses };
+}
+
+function findCandidates(
+  route: FollowedRoute,
+  position: LatLon,
+  radiusM: number,
+): RouteProjection[] {
+  const candidatesBySection = new Map<number, RouteProjection>();
+  for (const projection of route.segmentIndex.findWithinRadius(position, radiusM)) {
+    const sectionIndex = Math.floor(projection.distanceAlongM / SECTION_LENGTH_M);
+    const candidate = candidatesBySection.get(sectionIndex);
+    if (!candidate || projection.crossTrackM < candidate.crossTrackM) {
+      candidatesBySection.set(sectionIndex, projection);
+    }
+  }
+  return [...candidatesBySection.values()];
+}
+
+function computeStartCost({ points }: FollowedRoute, distanceAlongM: number): number {
+  return distanceAlongM > 0 ? (LATE_START_COST * distanceAlongM) / getTotalDistanceM(points) : 0;
+}
+
+/** Returns the cost of the cheapest way to reach `distanceAlongM` by walking `movedM`. */
+function computePathCost(
+  hypotheses: ProgressHypothesis[],
+  distanceAlongM: number,
+  movedM: number,
+): number {
+  let minCost = Infinity;
+  for (const hypothesis of hypotheses) {
+    const mismatchM = Math.abs(distanceAlongM - hypothesis.distanceAlongM - movedM);
+    const transitionCost = Math.min(mismatchM, JUMP_COST + JUMP_COST_PER_METER * mismatchM);
+    minCost = Math.min(minCost, hypothesis.cost + transitionCost);
+  }
+  return minCost;
+}
+
+/** Moves progress between steps, within reach of the best hypothesis. */
+function projectOntoBestPass(
+  { points }: FollowedRoute,
+  { stepPosition, hypotheses }: MatcherState,
+  position: LatLon,
+): RouteProjection {
+  const { distanceAlongM } = hypotheses[0];
+  const rangeM = computeDistanceM(stepPosition, position) + PASS_RANGE_MARGIN_M;
+  const firstIndex = findFloorIndex(points.cumDistM, distanceAlongM - rangeM);
+  const lastIndex = findFloorIndex(points.cumDistM, distanceAlongM + rangeM) + 1;
+  return projectOntoRange(points, position, firstIndex, lastIndex);
+}
