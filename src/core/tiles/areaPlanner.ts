@@ -4,7 +4,7 @@ import type { BoundingBox } from '../geo/types';
 import type { RoutePoints } from '../route/types';
 import { computeCorridorRanges, sampleRoute } from './corridor';
 import { clampLatitude, computeTileWidthM, convertLatToTileY } from './mercator';
-import { computeBoxRanges, computeRangeBounds, countTiles } from './tileRanges';
+import { computeBoxRanges, computeRangeBounds, countTiles, listRangeZooms } from './tileRanges';
 import type { AreaSelection, AreaShape, TileCoverage, TileRange } from './types';
 
 /** Distance that an area extends beyond its route. */
@@ -61,12 +61,13 @@ export function createAreaPlanner(points: RoutePoints, routeBbox: BoundingBox): 
     bbox,
     countSelectedTiles: (selection) => countTiles(computeSelectedRanges(selection)),
     computeRanges,
-    computeCoverage: (selection) => ({
-      ranges: computeRanges(selection),
-      priorityRanges: listZooms(selection.minZoom, selection.maxZoom).flatMap((z) =>
+    computeCoverage(selection) {
+      const ranges = computeRanges(selection);
+      const priorityRanges = listRangeZooms(ranges).flatMap((z) =>
         computeCorridorRanges(sampledRoute, z, PRIORITY_BUFFER),
-      ),
-    }),
+      );
+      return { ranges, priorityRanges };
+    },
     computeOutlineBoxes(shape) {
       if (shape === 'box') return [bbox];
       const z = Math.min(computeFitZoom(bbox, OUTLINE_SPAN_TILES), DEFAULT_SELECTION.maxZoom);

@@ -6,11 +6,6 @@ interface PlannedTile {
   isNearRoute: boolean;
 }
 
-/** Returns the zoom levels of `coverage` in download order: lowest first. */
-export function listCoverageZooms({ ranges }: TileCoverage): number[] {
-  return [...new Set(ranges.map((range) => range.z))];
-}
-
 /** Returns the tiles of zoom `z` in download order: those next to the route first. */
 export function listLevelTiles({ ranges, priorityRanges }: TileCoverage, z: number): PlannedTile[] {
   const hasPriority = createTileLookup(priorityRanges.filter((range) => range.z === z));

@@ -55,6 +55,10 @@ export function computeRangeBounds({ z, minX, maxX, minY, maxY }: TileRange): Bo
   ];
 }
 
+export function listRangeZooms(ranges: TileRange[]): number[] {
+  return [...new Set(ranges.map(({ z }) => z))];
+}
+
 export function countTiles(ranges: TileRange[]): number {
   let tileCount = 0;
   for (const { minX, maxX, minY, maxY } of ranges) {

@@ -1,6 +1,6 @@
-import { listCoverageZooms, listLevelTiles } from '@core/tiles/downloadOrder';
+import { listLevelTiles } from '@core/tiles/downloadOrder';
 import { isBlankTile } from '@core/tiles/tileImage';
-import { getTileKey } from '@core/tiles/tileRanges';
+import { getTileKey, listRangeZooms } from '@core/tiles/tileRanges';
 import type { AreaProgress, TileCoordinate, TileCoverage } from '@core/tiles/types';
 import type { FileInfo } from '@services/fileStore';
 
@@ -32,7 +32,7 @@ export async function readAreaInventory(
   const storedKeys = new Set(storedTiles.map(getTileKey));
 
   const inventory: AreaInventory = [];
-  for (const z of listCoverageZooms(coverage)) {
+  for (const z of listRangeZooms(coverage.ranges)) {
     const level: InventoryEntry[] = [];
     for (const { tile, isNearRoute } of listLevelTiles(coverage, z)) {
       const info = storedKeys.has(getTileKey(tile)) ? await tileRepository.getTileInfo(tile) : null;
