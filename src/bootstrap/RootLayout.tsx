@@ -4,13 +4,14 @@ import type { ReactNode } from 'react';
 import { useColors } from '@ui/theme';
 
 import { AppShell } from './AppShell';
-import { useNotificationNavigation } from './useNotificationNavigation';
+import { useNotificationNavigation, useSessionNavigation } from './useFollowNavigation';
 
 /** Puts Routes under a screen that was opened by a link, so that Back has a destination. */
 export const LAYOUT_SETTINGS = { anchor: 'index' };
 
 function ScreenStack(): ReactNode {
   const colors = useColors();
+  useSessionNavigation();
   useNotificationNavigation();
   return (
     <Stack
