@@ -6,6 +6,7 @@ import type { MapOverlay } from '@services/mapView';
 import { useAppTheme, useColors } from '@ui/theme';
 
 import { serializeFeatures } from './geometry/geoJson';
+import { thinRoute } from './geometry/thinning';
 import { createAreaOverlay } from './overlays/areaOverlay';
 import { createChevronOverlay, planChevrons } from './overlays/chevronOverlay';
 import { createCursorOverlay, createEndpointOverlay } from './overlays/markerOverlays';
@@ -52,13 +53,14 @@ function useLineOverlays({
   highlightedRange = null,
 }: MapContent): MapOverlay[] {
   const colors = useColors();
+  const line = useMemo(() => thinRoute(model), [model]);
   const hasProgress = coveredDistanceM !== null;
   const isDimmed = hasProgress || highlightedRange !== null;
-  const chunkIndex = findChunkIndex(model, coveredDistanceM ?? 0);
-  const routeJson = useMemo(() => serializeRoute(model), [model]);
+  const chunkIndex = findChunkIndex(line, coveredDistanceM ?? 0);
+  const routeJson = useMemo(() => serializeRoute(line), [line]);
   const chunkJson = useMemo(
-    () => (hasProgress ? serializeChunks(model) : serializeFeatures([])),
-    [model, hasProgress],
+    () => (hasProgress ? serializeChunks(line) : serializeFeatures([])),
+    [line, hasProgress],
   );
 
   return [
@@ -68,12 +70,12 @@ function useLineOverlays({
       [chunkJson, chunkIndex, colors],
     ),
     useMemo(
-      () => createCurrentChunkOverlay(model, coveredDistanceM, colors),
-      [model, coveredDistanceM, colors],
+      () => createCurrentChunkOverlay(line, coveredDistanceM, colors),
+      [line, coveredDistanceM, colors],
     ),
     useMemo(
-      () => createHighlightOverlay(model, highlightedRange, colors),
-      [model, highlightedRange, colors],
+      () => createHighlightOverlay(line, highlightedRange, colors),
+      [line, highlightedRange, colors],
     ),
   ];
 }

@@ -4,12 +4,12 @@
  * the rest of the current chunk.
  */
 import { findFloorIndex } from '@core/math';
-import type { RouteModel } from '@core/route/routeModel';
 import type { MapOverlay } from '@services/mapView';
 import type { Colors } from '@ui/tokens';
 
 import { createLineFeatures, serializeFeatures } from '../geometry/geoJson';
 import { sliceTrack } from '../geometry/routeLines';
+import type { RouteLine } from '../geometry/thinning';
 import { createLineLayer, LINE_WIDTHS } from './layers';
 
 const SEGMENTS_PER_CHUNK = 48;
@@ -17,20 +17,20 @@ const SEGMENTS_PER_CHUNK = 48;
 /** With the default of 0.375 dp, the chunks of a zoomed-out route would be omitted. */
 const CHUNK_TOLERANCE = 0.05;
 
-export function findChunkIndex({ points }: RouteModel, distanceAlongM: number): number {
+export function findChunkIndex({ points }: RouteLine, distanceAlongM: number): number {
   return Math.floor(findFloorIndex(points.cumDistM, distanceAlongM) / SEGMENTS_PER_CHUNK);
 }
 
-function getChunkStartM({ points: { cumDistM } }: RouteModel, chunkIndex: number): number {
+function getChunkStartM({ points: { cumDistM } }: RouteLine, chunkIndex: number): number {
   return cumDistM[Math.min(chunkIndex * SEGMENTS_PER_CHUNK, cumDistM.length - 1)];
 }
 
-export function serializeChunks(model: RouteModel): string {
-  const chunkCount = Math.ceil((model.points.cumDistM.length - 1) / SEGMENTS_PER_CHUNK);
+export function serializeChunks(route: RouteLine): string {
+  const chunkCount = Math.ceil((route.points.cumDistM.length - 1) / SEGMENTS_PER_CHUNK);
   const chunks = Array.from({ length: chunkCount }, (_, chunkIndex) => {
-    const startM = getChunkStartM(model, chunkIndex);
-    const endM = getChunkStartM(model, chunkIndex + 1);
-    return createLineFeatures(sliceTrack(model, startM, endM), { chunkIndex });
+    const startM = getChunkStartM(route, chunkIndex);
+    const endM = getChunkStartM(route, chunkIndex + 1);
+    return createLineFeatures(sliceTrack(route, startM, endM), { chunkIndex });
   });
   return serializeFeatures(chunks.flat());
 }
@@ -55,12 +55,12 @@ export function createRouteAheadOverlay(
 }
 
 export function createCurrentChunkOverlay(
-  model: RouteModel,
+  route: RouteLine,
   coveredDistanceM: number | null,
   colors: Colors,
 ): MapOverlay {
-  const chunkEndM = getChunkStartM(model, findChunkIndex(model, coveredDistanceM ?? 0) + 1);
-  const lines = coveredDistanceM === null ? [] : sliceTrack(model, coveredDistanceM, chunkEndM);
+  const chunkEndM = getChunkStartM(route, findChunkIndex(route, coveredDistanceM ?? 0) + 1);
+  const lines = coveredDistanceM === null ? [] : sliceTrack(route, coveredDistanceM, chunkEndM);
   return {
     id: 'currentChunk',
     geoJson: serializeFeatures(createLineFeatures(lines)),

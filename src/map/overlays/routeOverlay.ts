@@ -1,9 +1,9 @@
-import type { RouteModel } from '@core/route/routeModel';
 import type { MapOverlay } from '@services/mapView';
 import type { Colors } from '@ui/tokens';
 
 import { createLineFeatures, serializeFeatures } from '../geometry/geoJson';
 import { listGapLines, sliceTrack } from '../geometry/routeLines';
+import type { RouteLine } from '../geometry/thinning';
 import { createLineLayer, filterByKind, LINE_WIDTHS } from './layers';
 
 export interface RouteRange {
@@ -11,10 +11,10 @@ export interface RouteRange {
   lengthM: number;
 }
 
-export function serializeRoute(model: RouteModel): string {
+export function serializeRoute(route: RouteLine): string {
   return serializeFeatures([
-    ...createLineFeatures(sliceTrack(model, 0, model.distanceM), { kind: 'track' }),
-    ...createLineFeatures(listGapLines(model), { kind: 'gap' }),
+    ...createLineFeatures(sliceTrack(route, 0, route.distanceM), { kind: 'track' }),
+    ...createLineFeatures(listGapLines(route), { kind: 'gap' }),
   ]);
 }
 
@@ -37,12 +37,12 @@ export function createRouteOverlay(geoJson: string, isDimmed: boolean, colors: C
 }
 
 export function createHighlightOverlay(
-  model: RouteModel,
+  route: RouteLine,
   range: RouteRange | null,
   colors: Colors,
 ): MapOverlay {
   const lines = range
-    ? sliceTrack(model, range.startDistanceM, range.startDistanceM + range.lengthM)
+    ? sliceTrack(route, range.startDistanceM, range.startDistanceM + range.lengthM)
     : [];
   return {
     id: 'highlight',
