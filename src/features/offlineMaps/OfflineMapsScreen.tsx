@@ -10,6 +10,7 @@ import { Screen } from '@ui/components/Screen';
 import { ScreenHeader } from '@ui/components/ScreenHeader';
 import { useBottomPadding } from '@ui/components/useBottomPadding';
 import { useGoBack } from '@ui/components/useGoBack';
+import { useSnackbar } from '@ui/components/useSnackbar';
 import { SPACING } from '@ui/tokens';
 
 import { AreaCard } from './AreaCard';
@@ -19,11 +20,18 @@ import { ViewCacheRow } from './ViewCacheRow';
 
 export function OfflineMapsScreen(): ReactNode {
   const goBack = useGoBack();
+  const showSnackbar = useSnackbar();
   const measureStorage = useOfflineMapStore((state) => state.measureStorage);
   const isEmpty = useOfflineMapStore(
     ({ areas, unreadableAreaIds }) => areas.length + unreadableAreaIds.length === 0,
   );
-  useEffect(() => void measureStorage(), [measureStorage]);
+
+  useEffect(() => {
+    void measureStorage().then(({ ok }) => {
+      if (!ok)
+        showSnackbar('The storage in use could not be measured. Your maps are not affected.');
+    });
+  }, [measureStorage, showSnackbar]);
 
   return (
     <Screen texture={isEmpty ? 'full' : 'header'}>

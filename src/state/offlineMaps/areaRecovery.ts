@@ -44,16 +44,18 @@ export async function loadCoverages(context: OfflineMapContext): Promise<void> {
  * launch can finish the job. Never rejects.
  */
 export async function deleteAreaFiles(context: OfflineMapContext, areaId: string): Promise<void> {
-  const { services, catalog, areaRepository, tileRepository, publishTileChange } = context;
+  const { services, catalog, areaRepository, tileRepository, viewCache } = context;
   try {
     const coverage = await areaRepository.loadCoverage(areaId);
     const tiles = await tileRepository.listStoredTiles(coverage?.ranges ?? []);
     await tileRepository.deleteTiles(tiles, catalog.isTileUnused);
     await areaRepository.deleteCoverage(areaId);
+    // A measurement during the deletion has counted the area's tiles as cache.
+    await viewCache.trimTiles();
   } catch (error) {
     services.logger.logError(`Failed to delete the files of area ${areaId}`, error);
   }
-  publishTileChange();
+  context.publishTileChange();
 }
 
 /** Corrects each area whose record disagrees with the tiles on disk. */

@@ -55,7 +55,7 @@ export interface OfflineMapState extends AreaCommands {
   /** Increases when stored tiles have changed, so that the map reloads its source. */
   tileRevision: number;
 
-  measureStorage: () => Promise<void>;
+  measureStorage: () => Promise<Result<null, 'unreadable'>>;
   clearViewCache: () => Promise<Result<null, 'writeFailed'>>;
   /** Fetches the missing tiles of `bbox`, in place of those of the previous call. */
   requestViewTiles: (bbox: BoundingBox, tileZoom: number) => void;

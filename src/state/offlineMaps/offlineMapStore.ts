@@ -66,8 +66,10 @@ function createInitialState(
         await viewCache.trimTiles();
         await tileRepository.measureAllTiles();
         store.setState({ storageUsage: context.getStorageUsage() });
+        return { ok: true, value: null };
       } catch (error) {
         logger.logError('Failed to measure the stored tiles', error);
+        return { ok: false, code: 'unreadable' };
       }
     },
     async clearViewCache() {
