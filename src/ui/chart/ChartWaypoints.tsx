@@ -10,7 +10,7 @@ import { WaypointBadge } from '../components/WaypointBadge';
 import { useColors } from '../theme';
 
 const BADGE_SIZE = 20;
-const STEM_HEIGHT = 6;
+const STEM_HEIGHT = 7;
 
 export const PIN_HEIGHT = BADGE_SIZE + STEM_HEIGHT;
 

@@ -2,14 +2,17 @@ import { type ReactNode, useEffect, useState } from 'react';
 
 import { useServices } from '@state/storeHooks';
 import { ActionBar } from '@ui/components/ActionBar';
-import { useSnackbar } from '@ui/components/useSnackbar';
 
 const CONFIRMATION_DURATION_MS = 2000;
 
+interface PositionActionsProps {
+  message: string;
+  onFailure: (explanation: string) => void;
+}
+
 /** Copy and Share. The button confirms a copy itself, since a snackbar would cover Share. */
-export function PositionActions({ message }: { message: string }): ReactNode {
+export function PositionActions({ message, onFailure }: PositionActionsProps): ReactNode {
   const { systemActions, logger } = useServices();
-  const showSnackbar = useSnackbar();
   const [isCopied, setIsCopied] = useState(false);
   const [isSharing, setIsSharing] = useState(false);
 
@@ -25,7 +28,7 @@ export function PositionActions({ message }: { message: string }): ReactNode {
       setIsCopied(true);
     } catch (error) {
       logger.logError('Failed to write the position to the clipboard', error);
-      showSnackbar('Your position was not copied. Try Share, or read it out.');
+      onFailure('Your position was not copied. Try Share, or read it out.');
     }
   }
 
@@ -35,7 +38,7 @@ export function PositionActions({ message }: { message: string }): ReactNode {
       await systemActions.shareText(message);
     } catch (error) {
       logger.logError('Failed to open the share sheet', error);
-      showSnackbar('Your position was not shared. Try Copy, or read it out.');
+      onFailure('Your position was not shared. Try Copy, or read it out.');
     }
     setIsSharing(false);
   }

@@ -7,6 +7,7 @@ import { useSettings } from '@state/storeHooks';
 import { ModalSheet } from '@ui/components/ModalSheet';
 import { Notice } from '@ui/components/Notice';
 import { StatRow } from '@ui/components/StatRow';
+import { useSnackbar } from '@ui/components/useSnackbar';
 import { SPACING } from '@ui/tokens';
 
 import { CoordinateCard } from './CoordinateCard';
@@ -29,13 +30,18 @@ export function PositionSheet({ isVisible, onDismiss }: PositionSheetProps): Rea
 function VisiblePositionSheet({ onDismiss }: { onDismiss: () => void }): ReactNode {
   const { units } = useSettings();
   const { fix, nowMs } = useLatestFix();
+  const showSnackbar = useSnackbar();
   return (
     <ModalSheet
       isVisible
       title="My position"
       subtitle="Latitude, then longitude (WGS 84)"
       onDismiss={onDismiss}
-      footer={fix && <PositionActions message={formatPositionMessage(fix, units)} />}
+      footer={
+        fix && (
+          <PositionActions message={formatPositionMessage(fix, units)} onFailure={showSnackbar} />
+        )
+      }
     >
       <View style={styles.content}>
         {fix ? (

@@ -1,7 +1,7 @@
-import { useEffect, useState } from 'react';
-
 import type { Fix } from '@core/follow/fix';
-import { useFollowStore, useServices } from '@state/storeHooks';
+import { useFollowStore } from '@state/storeHooks';
+
+import { useCurrentTime } from '../useCurrentTime';
 
 const REFRESH_INTERVAL_MS = 1000;
 
@@ -10,16 +10,7 @@ const REFRESH_INTERVAL_MS = 1000;
  * would not do: it is not updated at rest in Battery saver.
  */
 export function useLatestFix(): { fix: Fix | null; nowMs: number } {
-  const { appLifecycle } = useServices();
+  const nowMs = useCurrentTime(REFRESH_INTERVAL_MS);
   const getLatestFix = useFollowStore((state) => state.getLatestFix);
-  const [sample, setSample] = useState(() => ({ fix: getLatestFix(), nowMs: Date.now() }));
-
-  useEffect(() => {
-    const intervalId = setInterval(() => {
-      if (appLifecycle.isForeground()) setSample({ fix: getLatestFix(), nowMs: Date.now() });
-    }, REFRESH_INTERVAL_MS);
-    return () => clearInterval(intervalId);
-  }, [appLifecycle, getLatestFix]);
-
-  return sample;
+  return { fix: getLatestFix(), nowMs };
 }

@@ -55,12 +55,13 @@ export function DetailHeader({
 
   const menuProps = { icon: 'dots-vertical', label: 'Route options', onPress: onOpenMenu } as const;
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isCollapsed && styles.collapsed]}>
       <StatusBarScrim />
       <Animated.View
         style={[
           StyleSheet.absoluteFill,
-          { backgroundColor: colors.surface, pointerEvents: isCollapsed ? 'auto' : 'none' },
+          styles.background,
+          { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
           backgroundStyle,
         ]}
       />
@@ -80,6 +81,8 @@ export function DetailHeader({
 
 const styles = StyleSheet.create({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 2, pointerEvents: 'box-none' },
+  background: { borderBottomWidth: 1, pointerEvents: 'none' },
+  collapsed: { pointerEvents: 'auto' },
   mapButtons: {
     height: BAR_HEIGHT,
     flexDirection: 'row',

@@ -11,8 +11,8 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { RouteItem } from '../routeItems';
 
-/** On a typical phone, this leaves room for the whole overview above the buttons. */
-const MAP_HEIGHT_RATIO = 0.39;
+/** On a typical phone, this leaves room for an overview with a two-line name. */
+const MAP_HEIGHT_RATIO = 0.365;
 
 type LayoutHandler = (event: LayoutChangeEvent) => void;
 
