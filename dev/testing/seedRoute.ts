@@ -1,14 +1,13 @@
-import { parseGpx } from '@core/gpx/parseGpx';
 import { createRouteDraft, type RouteDraft } from '@core/route/routeDraft';
 import type { Route } from '@core/route/types';
 import { runTaskSync } from '@core/task';
 import { createRouteStore } from '@state/routeStore';
 
+import { parseValidGpx } from './gpxMarkup';
+
 /** Runs the real import on `gpxText`, without timers. Throws when the file is refused. */
 export function importGpxText(gpxText: string, fileName = 'route.gpx'): RouteDraft {
-  const result = runTaskSync(parseGpx(new TextEncoder().encode(gpxText)));
-  if (!result.ok) throw new Error(`gpxText was refused with code ${result.code}`);
-  return runTaskSync(createRouteDraft(result.value, fileName));
+  return runTaskSync(createRouteDraft(parseValidGpx(gpxText), fileName));
 }
 
 /** Stores a route as the import does. Call it before the app or its stores load. */

@@ -4,8 +4,8 @@ import type { Result } from '@core/result';
 import type { RouteDraft } from '@core/route/routeDraft';
 import { normalizeRouteName } from '@core/route/routeName';
 import type { Route, RouteGeometry } from '@core/route/types';
+import { createSerialQueue } from '@core/serialQueue';
 import { createRouteRepository } from '@data/routeRepository';
-import { createSerialQueue } from '@data/serialQueue';
 import type { Services } from '@services/services';
 
 type RoutePatch = Partial<Pick<Route, 'name' | 'isReversed' | 'offlineAreaId'>>;

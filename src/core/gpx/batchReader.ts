@@ -4,6 +4,7 @@ import { XMLParser } from 'fast-xml-parser';
 import type { LatLon } from '../geo/types';
 import { normalizeRouteName } from '../route/routeName';
 import type { Waypoint } from '../route/types';
+import { MalformedXmlError } from './tagScanner';
 import type { GpxTrack } from './types';
 
 /** Below the Dead Sea and above Everest: values outside are placeholders, such as 9999. */
@@ -48,7 +49,8 @@ const xmlParser = new XMLParser({
   attributeNamePrefix: '@',
   removeNSPrefix: true,
   // Text stays text: the name 007 is not the number 7, and spaces beside CDATA are kept.
-  parseTagValue: false,
+  tagValueProcessor: () => undefined,
+  attributeValueProcessor: () => undefined,
   trimValues: false,
   // Every element has the shape of XmlElement, whether it is empty, single or repeated.
   alwaysCreateTextNode: true,
@@ -65,12 +67,20 @@ export function createGpxContent(): GpxContent {
 
 /** Parses one batch of `createBatchSplitter` and appends it to `content`. */
 export function readBatch(batch: string, content: GpxContent): void {
-  const [gpx] = (xmlParser.parse(batch) as { gpx: [XmlElement] }).gpx;
+  const gpx = parseRootElement(batch);
   content.metadataName ||= readName(gpx.metadata?.[0]);
   content.rootName ||= readName(gpx);
   gpx.wpt?.forEach((element) => readWaypoint(element, content));
   gpx.trk?.forEach((element) => readTrack(element, content));
   gpx.rte?.forEach((element) => readRoute(element, content));
+}
+
+function parseRootElement(batch: string): XmlElement {
+  try {
+    return (xmlParser.parse(batch) as { gpx: [XmlElement] }).gpx[0];
+  } catch (error) {
+    throw new MalformedXmlError('fast-xml-parser rejected a batch', { cause: error });
+  }
 }
 
 function readWaypoint(element: XmlElement, content: GpxContent): void {

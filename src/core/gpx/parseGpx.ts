@@ -10,7 +10,7 @@ import { createTagScanner, MalformedXmlError } from './tagScanner';
 import type { GpxErrorCode, GpxFile } from './types';
 
 /** Bytes decoded, and characters parsed, in one unit of work. */
-const DEFAULT_BATCH_LENGTH = 8 * 1024;
+const DEFAULT_BATCH_LENGTH = 4 * 1024;
 
 /** Limit on each of tracks, segments and waypoints; bounds the size of a stored record. */
 const MAX_ELEMENT_COUNT = 10_000;

@@ -1,4 +1,4 @@
-const TAG_PATTERN = /<(\/?)([^\s!?/<>]+)(?:\s+[^\s=/<>]+\s*=\s*(?:"[^"<]*"|'[^'<]*'))*\s*(\/?)>/y;
+const START_TAG_PATTERN = /<([^\s!?/<>]+)(?:\s+[^\s=/<>]+\s*=\s*(?:"[^"<]*"|'[^'<]*'))*\s*(\/?)>/y;
 
 /** CDATA, a comment, a processing instruction, or a DOCTYPE that declares no entities. */
 const SECTION_PATTERN = /<!\[CDATA\[[^]*?\]\]>|<!--[^]*?-->|<\?[^]*?\?>|<!DOCTYPE[^[>]*>/y;
@@ -37,7 +37,7 @@ export function createTagScanner(listener: TagListener): TagScanner {
   };
 }
 
-/** Returns the number of characters consumed. */
+/** Returns the index of the first character that was not consumed. */
 function scanText(text: string, listener: TagListener): number {
   let index = 0;
   for (;;) {
@@ -47,30 +47,37 @@ function scanText(text: string, listener: TagListener): number {
       return text.length;
     }
     if (markupIndex > index) listener.onContent(text.slice(index, markupIndex));
-    const markup = scanTag(text, markupIndex, listener) ?? scanSection(text, markupIndex, listener);
-    if (markup === undefined) return markupIndex;
-    index = markupIndex + markup.length;
+    const endIndex =
+      text[markupIndex + 1] === '/'
+        ? scanEndTag(text, markupIndex, listener)
+        : (scanStartTag(text, markupIndex, listener) ?? scanSection(text, markupIndex, listener));
+    if (endIndex === null) return markupIndex;
+    index = endIndex;
   }
 }
 
-function scanTag(text: string, index: number, listener: TagListener): string | undefined {
-  TAG_PATTERN.lastIndex = index;
-  const match = TAG_PATTERN.exec(text);
-  if (!match) return undefined;
-  const { 0: markup, 1: leadingSlash, 2: name, 3: trailingSlash } = match;
-  if (leadingSlash) {
-    listener.onEndTag(name);
-  } else {
-    listener.onStartTag(name, markup, trailingSlash !== '');
-  }
-  return markup;
+function scanStartTag(text: string, index: number, listener: TagListener): number | null {
+  START_TAG_PATTERN.lastIndex = index;
+  const match = START_TAG_PATTERN.exec(text);
+  if (!match) return null;
+  const markup = match[0];
+  listener.onStartTag(match[1], markup, match[2] === '/');
+  return index + markup.length;
 }
 
-function scanSection(text: string, index: number, listener: TagListener): string | undefined {
+function scanEndTag(text: string, index: number, listener: TagListener): number | null {
+  const bracketIndex = text.indexOf('>', index);
+  if (bracketIndex === -1) return null;
+  listener.onEndTag(text.slice(index + 2, bracketIndex).trimEnd());
+  return bracketIndex + 1;
+}
+
+function scanSection(text: string, index: number, listener: TagListener): number | null {
   SECTION_PATTERN.lastIndex = index;
   const markup = SECTION_PATTERN.exec(text)?.[0];
-  if (markup?.startsWith(CDATA_START)) listener.onContent(markup);
-  return markup;
+  if (markup === undefined) return null;
+  if (markup.startsWith(CDATA_START)) listener.onContent(markup);
+  return index + markup.length;
 }
 
 /** Drops the middle of a long CDATA section or comment, which keeps the scan linear in time. */

@@ -41,18 +41,20 @@ function projectWindow(
   firstIndex: number,
   lastIndex: number,
 ): PlanarPolyline {
-  const metersPerLatDegree = METERS_PER_DEGREE;
-  const y: number[] = [];
-  for (let index = firstIndex; index <= lastIndex; index++) {
-    y[index - firstIndex] = lat[index] * metersPerLatDegree;
+  const pointCount = lastIndex - firstIndex + 1;
+  const x = new Array<number>(pointCount);
+  const y = new Array<number>(pointCount);
+  let scaleLat = 90;
+  for (let offset = 0; offset < pointCount; offset++) {
+    const pointLat = lat[firstIndex + offset];
+    y[offset] = pointLat * METERS_PER_DEGREE;
+    // The scale nearest the equator is the largest, so no distance is underestimated.
+    if (pointLat * pointLat < scaleLat * scaleLat) scaleLat = pointLat;
   }
-  // The scale nearest the equator is the largest, so no distance is underestimated.
-  const scaleLat = Math.max(0, Math.min(...y), -Math.max(...y)) / metersPerLatDegree;
-  const metersPerLonDegree = metersPerLatDegree * Math.cos(scaleLat * RADIANS_PER_DEGREE);
+  const metersPerLonDegree = METERS_PER_DEGREE * Math.cos(scaleLat * RADIANS_PER_DEGREE);
   const firstLon = lon[firstIndex];
-  const x: number[] = [];
-  for (let index = firstIndex; index <= lastIndex; index++) {
-    x[index - firstIndex] = wrapAngleDeg(lon[index] - firstLon) * metersPerLonDegree;
+  for (let offset = 0; offset < pointCount; offset++) {
+    x[offset] = wrapAngleDeg(lon[firstIndex + offset] - firstLon) * metersPerLonDegree;
   }
   return { x, y };
 }
