@@ -1,7 +1,6 @@
 import { computeDistanceM } from '../geo/sphere';
 import { clamp } from '../math';
-import { getPosition, getTotalDistanceM, interpolatePosition } from '../route/routePoints';
-import type { RoutePoints } from '../route/types';
+import { getTotalDistanceM, interpolatePosition } from '../route/routePoints';
 import type { Fix } from './fix';
 import { matchProgress } from './progressMatcher';
 import type { FollowedRoute, FollowSession } from './session';
@@ -28,7 +27,7 @@ export function updateProgress(
   const previousAlongM = session.matcher ? session.distanceAlongM : distanceAlongM;
   const deltaM = distanceAlongM - previousAlongM;
   const isJump = Math.abs(deltaM) > MAX_CONTINUOUS_ADVANCE_M;
-  const advanceM = isJump ? measureJumpM(route.points, previousAlongM, distanceAlongM) : deltaM;
+  const advanceM = isJump ? measureJumpM(route, previousAlongM, distanceAlongM) : deltaM;
   const backtrackM = clamp(session.backtrackM - (isJump ? 0 : deltaM), 0, REVERSE_OFFER_SHOW_M);
   const nextSession = {
     ...session,
@@ -39,7 +38,7 @@ export function updateProgress(
     backtrackM,
     reverseOffer: getReverseOffer(session.reverseOffer, backtrackM),
   };
-  return { ...nextSession, hasArrived: isAtEnd(nextSession, route.points) };
+  return { ...nextSession, hasArrived: isAtEnd(nextSession, route) };
 }
 
 /** Mirrors progress onto `route`, which is the route of `session` in the opposite direction. */
@@ -62,10 +61,17 @@ export function reverseProgress(session: FollowSession, { points }: FollowedRout
 }
 
 /** A jump counts only for its straight-line distance, since the route in between was not walked. */
-function measureJumpM(points: RoutePoints, startAlongM: number, endAlongM: number): number {
+function measureJumpM(
+  { points, isLoop }: FollowedRoute,
+  startAlongM: number,
+  endAlongM: number,
+): number {
+  const deltaM = endAlongM - startAlongM;
+  // From the start of a loop to its last leg is a step backward.
+  const isAcrossStart = isLoop && Math.abs(deltaM) > getTotalDistanceM(points) / 2;
+  const direction = isAcrossStart ? -Math.sign(deltaM) : Math.sign(deltaM);
   const start = interpolatePosition(points, startAlongM);
-  const end = interpolatePosition(points, endAlongM);
-  return Math.sign(endAlongM - startAlongM) * computeDistanceM(start, end);
+  return direction * computeDistanceM(start, interpolatePosition(points, endAlongM));
 }
 
 function getReverseOffer(
@@ -84,14 +90,11 @@ function getReverseOffer(
 
 function isAtEnd(
   { hasArrived, distanceAlongM, netAdvanceM }: FollowSession,
-  points: RoutePoints,
+  { points, isLoop }: FollowedRoute,
 ): boolean {
   const remainingM = getTotalDistanceM(points) - distanceAlongM;
   if (!hasArrived) return remainingM <= ARRIVAL_DISTANCE_M && netAdvanceM >= ARRIVAL_MIN_ADVANCE_M;
   // On a loop, the first meters of the route are as near to the end as the last ones.
-  const endToStartM = computeDistanceM(
-    getPosition(points, points.lat.length - 1),
-    getPosition(points, 0),
-  );
-  return Math.min(remainingM, endToStartM + distanceAlongM) < ARRIVAL_EXIT_DISTANCE_M;
+  const endDistanceM = isLoop ? Math.min(remainingM, distanceAlongM) : remainingM;
+  return endDistanceM < ARRIVAL_EXIT_DISTANCE_M;
 }

@@ -21,11 +21,14 @@ const CANDIDATE_MARGIN_M = 50;
 
 const CROSS_TRACK_WEIGHT = 2;
 
+/** Discounts an advance that exceeds the distance moved, which every bend of the route causes. */
+const EXCESS_ADVANCE_WEIGHT = 0.5;
+
 /** Caps the cost of changing pass, at the cost of walking about 100 m the wrong way. */
-const JUMP_COST = 200;
+const JUMP_COST = 175;
 
 /** Prefers the shorter of two jumps. */
-const JUMP_COST_PER_METER = 0.002;
+const JUMP_COST_PER_METER = 0.0005;
 
 /** Cost of starting at the end of the route instead of its start, so that a loop starts at 0. */
 const LATE_START_COST = 100;
@@ -97,11 +100,16 @@ function computePathCost(
 ): number {
   let minCost = Infinity;
   for (const hypothesis of hypotheses) {
-    const mismatchM = Math.abs(distanceAlongM - hypothesis.distanceAlongM - movedM);
-    const transitionCost = Math.min(mismatchM, JUMP_COST + JUMP_COST_PER_METER * mismatchM);
-    minCost = Math.min(minCost, hypothesis.cost + transitionCost);
+    const advanceM = distanceAlongM - hypothesis.distanceAlongM;
+    minCost = Math.min(minCost, hypothesis.cost + computeTransitionCost(advanceM, movedM));
   }
   return minCost;
+}
+
+function computeTransitionCost(advanceM: number, movedM: number): number {
+  const mismatchM = Math.abs(advanceM - movedM);
+  const walkCost = advanceM > movedM ? EXCESS_ADVANCE_WEIGHT * mismatchM : mismatchM;
+  return Math.min(walkCost, JUMP_COST + JUMP_COST_PER_METER * mismatchM);
 }
 
 /** Moves progress between steps, within reach of the best hypothesis. */

@@ -1,15 +1,10 @@
-import type { SegmentIndex } from '../geo/segmentIndex';
 import type { LatLon } from '../geo/types';
-import type { RoutePoints } from '../route/types';
+import type { RouteModel } from '../route/routeModel';
 import type { Settings } from '../settings/settings';
 import type { Fix } from './fix';
 
 /** The followed route, in walking direction. */
-export interface FollowedRoute {
-  points: RoutePoints;
-  gapIndices: number[];
-  segmentIndex: SegmentIndex;
-}
+export type FollowedRoute = Pick<RouteModel, 'points' | 'gapIndices' | 'isLoop' | 'segmentIndex'>;
 
 /** The inputs of a transition that the session does not own. */
 export interface FollowContext extends Pick<Settings, 'thresholdM' | 'gpsMode'> {
@@ -17,7 +12,7 @@ export interface FollowContext extends Pick<Settings, 'thresholdM' | 'gpsMode'> 
 }
 
 /** The straight line from the last usable fix to the nearest point of the route. */
-export interface WayBack {
+interface WayBack {
   target: LatLon;
   /** Clockwise from true north. */
   bearingDeg: number;

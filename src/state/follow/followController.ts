@@ -68,15 +68,16 @@ export function createFollowController(
 
   function postponeWatchdog(): void {
     const { routeId, backgroundAlertStatus } = getState();
-    if (routeId !== null && backgroundAlertStatus === 'active') {
-      watchdog.postponeNotification(routeId, getSettings());
-    }
+    // The task fails if the screen is locked before it has started, and the hiker cannot see that.
+    const isWatched = backgroundAlertStatus === 'active' || backgroundAlertStatus === 'failed';
+    if (routeId !== null && isWatched) watchdog.postponeNotification(routeId, getSettings());
   }
 
   async function applyLocationAccess(pendingAccess: Promise<LocationAccess>): Promise<void> {
     try {
       const locationAccess = await pendingAccess;
       if (activeSession) updateState({ locationAccess, hasStartFailed: false });
+      resources.fixWatcher.retry();
     } catch (error) {
       logger.logError('Failed to read locationAccess', error);
       if (activeSession && getState().locationAccess !== 'granted')

@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { createSerialQueue } from '@data/serialQueue';
+import { createSerialQueue } from '@core/serialQueue';
 import type { Logger } from '@services/system';
 
 type Release = () => void | Promise<void>;

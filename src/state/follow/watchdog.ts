@@ -1,4 +1,4 @@
-import { createSerialQueue } from '@data/serialQueue';
+import { createSerialQueue } from '@core/serialQueue';
 import type { AlertSignals } from '@services/alertPlayer';
 import type { Services } from '@services/services';
 
