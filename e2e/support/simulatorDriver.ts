@@ -7,13 +7,17 @@ import { getSampleImportPath } from '@dev/fakes/sampleDocuments';
 import { SAMPLE_ROUTES } from '@dev/samples/sampleRoutes';
 import { FIX_INTERVAL_MS, type WalkOptions } from '@dev/walk/walkStore';
 
+import type { PickedFile } from './pickedFile';
+
+/** A dev server builds the bundle during the first launch. */
+const LAUNCH_TIMEOUT_MS = 120_000;
+const DOWNLOAD_TIMEOUT_MS = 240_000;
+
 const WALK_STEP_M = 30;
 /** Long enough for the app to tell the passes of an overlapping route apart, and for an arrival. */
 const APPROACH_DISTANCE_M = 240;
 /** The app needs three consecutive fixes to change its state. */
 const STATE_CHANGE_FIX_COUNT = 3;
-
-type PickedFile = string | { name: string; mimeType: string; buffer: Buffer };
 
 export type SimulatorDriver = ReturnType<typeof createSimulatorDriver>;
 
@@ -40,14 +44,14 @@ function createAppDriver(page: Page) {
     await page
       .getByLabel('Simulator')
       .locator('h1')
-      .waitFor({ state: 'attached', timeout: 120_000 });
+      .waitFor({ state: 'attached', timeout: LAUNCH_TIMEOUT_MS });
   }
 
   function openPath(path: string) {
     return page.evaluate((href) => window.simulator.router.navigate(href), path);
   }
 
-  async function pickFile(file: PickedFile) {
+  async function pickFile(file: string | PickedFile) {
     const fileChooser = page.waitForEvent('filechooser');
     await app.getByRole('button', { name: 'Import a route' }).click();
     await (await fileChooser).setFiles(file);
@@ -57,6 +61,11 @@ function createAppDriver(page: Page) {
     await app.getByRole('button', { name: 'Save route' }).click();
     await startButton.waitFor();
     return page.evaluate(() => window.simulator.appStores.routeStore.getState().routes[0].id);
+  }
+
+  async function startDownload() {
+    await app.getByRole('button', { name: 'Download map for offline' }).click();
+    await app.getByRole('button', { name: 'Start', exact: true }).click();
   }
 
   return {
@@ -83,9 +92,25 @@ function createAppDriver(page: Page) {
       return saveRoute();
     },
     /** Starts on Routes, ends on Route Detail, and resolves to the route's id. */
-    async importFile(file: PickedFile) {
+    async importFile(file: string | PickedFile) {
       await pickFile(file);
       return saveRoute();
+    },
+    /** From Route Detail, starts the default download and stays on its sheet. */
+    startDownload,
+    /** Starts and ends on Route Detail. */
+    async downloadMap() {
+      await startDownload();
+      await app.getByRole('button', { name: 'Done' }).click({ timeout: DOWNLOAD_TIMEOUT_MS });
+    },
+    /** From Route Detail, opens Follow. Declines the download if it is offered. */
+    async startFollowing() {
+      const declineButton = app.getByRole('button', { name: 'Follow anyway' });
+      const stopButton = app.getByRole('button', { name: 'Stop' }).first();
+      await startButton.click();
+      await declineButton.or(stopButton).waitFor();
+      if (await declineButton.isVisible()) await declineButton.click();
+      await stopButton.waitFor();
     },
   };
 }

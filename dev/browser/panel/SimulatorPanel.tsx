@@ -26,7 +26,8 @@ export function SimulatorPanel(): ReactNode {
         <header>
           <h1>Handrail simulator</h1>
           <ol className="steps">
-            <li>Open a sample route and save it</li>
+            <li>Save a sample route</li>
+            <li>Download its map</li>
             <li>Start following</li>
             <li>Stray, and hear the alert</li>
           </ol>
