@@ -4,7 +4,7 @@ import path from 'node:path';
 import sharp, { type Sharp } from 'sharp';
 
 import { ICON_PIXEL_RATIO } from '@map/overlays/layers';
-import { DARK_COLORS, LIGHT_COLORS } from '@ui/tokens';
+import { type Colors, DARK_COLORS, LIGHT_COLORS } from '@ui/tokens';
 
 const FONT_FILE =
   require.resolve('@expo-google-fonts/atkinson-hyperlegible-next/800ExtraBold/AtkinsonHyperlegibleNext_800ExtraBold.ttf');
@@ -32,10 +32,14 @@ function drawDigit(digit: number): Sharp {
   });
 }
 
-function drawChevron(color: string): Sharp {
+/** Its border has the color of the route, so it does not read as a break in a thin line. */
+function drawChevron({ routeLine, routeOutline }: Colors): Sharp {
   return drawIcon(
-    8,
-    `<path d="M-2.6 1.6 0-1.4 2.6 1.6" fill="none" stroke="${color}" stroke-width="1.8" stroke-linecap="round" stroke-linejoin="round"/>`,
+    14,
+    `<g fill="none" stroke-linecap="round" stroke-linejoin="round">
+      <path d="M-3 1.6 0-1.6 3 1.6" stroke="${routeLine}" stroke-width="5.4"/>
+      <path d="M-3 1.6 0-1.6 3 1.6" stroke="${routeOutline}" stroke-width="1.9"/>
+    </g>`,
   );
 }
 
@@ -70,15 +74,15 @@ function drawHeadingCone(): Sharp {
 
 /** A pattern cannot be scaled, so it has one pixel per dp. It is translucent to suit both themes. */
 function drawHatch(): Sharp {
-  const content = `<path d="M-16 16 16-16M-16 0 0-16M0 16 16 0" stroke="${LIGHT_COLORS.outline}" stroke-opacity="0.22" stroke-width="1.5"/>`;
+  const content = `<path d="M-16 16 16-16M-16 0 0-16M0 16 16 0" stroke="${LIGHT_COLORS.outline}" stroke-opacity="0.16" stroke-width="1.5"/>`;
   return drawIcon(16, content, 1);
 }
 
 /** Writes the images that src/map/mapImages.ts imports. */
 export async function writeMapImages(outputDirectory: string): Promise<void> {
   const imagesByName: Record<string, Sharp> = {
-    chevron_dark: drawChevron(DARK_COLORS.routeOutline),
-    chevron_light: drawChevron(LIGHT_COLORS.routeOutline),
+    chevron_dark: drawChevron(DARK_COLORS),
+    chevron_light: drawChevron(LIGHT_COLORS),
     finish: drawFinishMarker(),
     hatch: drawHatch(),
     heading_cone: drawHeadingCone(),

@@ -22,6 +22,8 @@ interface RouteMapProps
   fitBounds?: BoundingBox;
   cameraMode?: CameraMode;
   hasScaleBar?: boolean;
+  /** False where the screen itself says that there is no map. A download area hides it too. */
+  hasCoverageChip?: boolean;
 }
 
 /** The map of one route, on the stored tiles. It fills its parent. */
@@ -30,6 +32,7 @@ export function RouteMap({
   fitBounds,
   cameraMode = 'fit',
   hasScaleBar = false,
+  hasCoverageChip = true,
   onGestureStart,
   onGestureEnd,
   ...content
@@ -83,7 +86,7 @@ export function RouteMap({
         viewport={viewport}
         bottom={padding.bottom}
         hasScaleBar={hasScaleBar}
-        hasCoverageChip={content.areaBoxes === undefined}
+        hasCoverageChip={hasCoverageChip && content.areaBoxes === undefined}
       />
     </View>
   );

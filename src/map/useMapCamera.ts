@@ -28,12 +28,16 @@ interface CameraState {
 function useTargetViewport({ mode, bounds, size, padding }: CameraOptions): MapViewport | null {
   const [minLon, minLat, maxLon, maxLat] = bounds;
   const { width, height } = size;
-  const { top, bottom } = padding;
+  const { top, bottom, horizontal } = padding;
   return useMemo(() => {
     if (mode === 'free') return null;
     if (mode !== 'fit') return applyPadding(mode, { top, bottom });
-    return fitViewport([minLon, minLat, maxLon, maxLat], { width, height }, { top, bottom });
-  }, [mode, minLon, minLat, maxLon, maxLat, width, height, top, bottom]);
+    return fitViewport(
+      [minLon, minLat, maxLon, maxLat],
+      { width, height },
+      { top, bottom, horizontal },
+    );
+  }, [mode, minLon, minLat, maxLon, maxLat, width, height, top, bottom, horizontal]);
 }
 
 export function useMapCamera(options: CameraOptions): CameraState {

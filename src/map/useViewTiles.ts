@@ -10,7 +10,7 @@ import { computeViewportBounds, convertToTileZoom, type MapSize } from './geomet
 const REQUEST_DEBOUNCE_MS = 150;
 
 /** Asks the tile queue for the missing tiles in view, while online and outside Follow. */
-export function useViewTiles(viewport: MapViewport | null, { width, height }: MapSize): void {
+export function useViewTiles(viewport: MapViewport, { width, height }: MapSize): void {
   const { maxZoom } = useServices().tileSource;
   const requestViewTiles = useOfflineMapStore((state) => state.requestViewTiles);
   const isOnline = useOfflineMapStore((state) => state.isOnline);
@@ -18,7 +18,7 @@ export function useViewTiles(viewport: MapViewport | null, { width, height }: Ma
   const isEnabled = useIsFocused() && isOnline && !isFollowing;
 
   useEffect(() => {
-    if (!isEnabled || !viewport) return;
+    if (!isEnabled) return;
     const timer = setTimeout(() => {
       const tileZoom = Math.min(convertToTileZoom(viewport.zoom), maxZoom);
       requestViewTiles(computeViewportBounds(viewport, { width, height }), tileZoom);

@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { Map as MapLibreMap } from 'maplibre-gl';
+import { type GeoJSONSource, Map as MapLibreMap } from 'maplibre-gl';
 
 import { normalizeBearingDeg } from '@core/geo/angles';
 import {
@@ -11,7 +11,7 @@ import {
 } from '@services/mapView';
 
 import { publishMapState } from './mapState';
-import { createMapStyle, TILE_SOURCE_ID } from './mapStyle';
+import { createMapStyle, parseOverlayData, TILE_SOURCE_ID } from './mapStyle';
 
 export interface MapRenderer {
   update: (props: MapViewProps) => void;
@@ -51,10 +51,27 @@ function watchGestures(map: MapLibreMap, getProps: () => MapViewProps): void {
   });
 }
 
-/** Draws MapViewProps into `container`. maplibre-gl diffs each style against the previous one. */
+function serializeLayers({ underlay, tiles, overlays }: MapViewProps): string {
+  return JSON.stringify([tiles.paint, [underlay, ...overlays].map(({ layers }) => layers)]);
+}
+
+/** Diffing a whole style compares every coordinate, so a change of data alone avoids it. */
+function updateContent(map: MapLibreMap, drawnProps: MapViewProps, props: MapViewProps): void {
+  if (serializeLayers(props) === serializeLayers(drawnProps)) {
+    props.overlays.forEach((overlay, index) => {
+      if (overlay.geoJson === drawnProps.overlays[index].geoJson) return;
+      void map.getSource<GeoJSONSource>(overlay.id)?.setData(parseOverlayData(overlay));
+    });
+  } else {
+    map.setStyle(createMapStyle(props));
+  }
+  if (props.tiles.revision !== drawnProps.tiles.revision) map.refreshTiles(TILE_SOURCE_ID);
+}
+
+/** Draws MapViewProps into `container`. */
 export function createMapRenderer(container: HTMLElement, initialProps: MapViewProps): MapRenderer {
   let props = initialProps;
-  let tileRevision = props.tiles.revision;
+  let drawnProps = initialProps;
   let isStyleLoaded = false;
 
   const map = new MapLibreMap({
@@ -68,10 +85,9 @@ export function createMapRenderer(container: HTMLElement, initialProps: MapViewP
     fadeDuration: 0,
   });
 
-  function applyStyle(): void {
-    map.setStyle(createMapStyle(props));
-    if (props.tiles.revision !== tileRevision) map.refreshTiles(TILE_SOURCE_ID);
-    tileRevision = props.tiles.revision;
+  function drawContent(): void {
+    updateContent(map, drawnProps, props);
+    drawnProps = props;
   }
 
   resolveImages(map, props.images);
@@ -80,7 +96,7 @@ export function createMapRenderer(container: HTMLElement, initialProps: MapViewP
   if (props.camera) applyCamera(map, { ...props.camera, durationMs: 0 });
   void map.once('style.load', () => {
     isStyleLoaded = true;
-    applyStyle();
+    drawContent();
   });
 
   return {
@@ -88,7 +104,7 @@ export function createMapRenderer(container: HTMLElement, initialProps: MapViewP
       const previousCamera = props.camera;
       props = nextProps;
       if (props.camera && props.camera !== previousCamera) applyCamera(map, props.camera);
-      if (isStyleLoaded) applyStyle();
+      if (isStyleLoaded) drawContent();
     },
     destroy: () => map.remove(),
   };

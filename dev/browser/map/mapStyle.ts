@@ -4,16 +4,17 @@ import type { MapOverlay, MapViewProps } from '@services/mapView';
 
 export const TILE_SOURCE_ID = 'tiles';
 
-const sourceByOverlay = new WeakMap<MapOverlay, SourceSpecification>();
+export function parseOverlayData({ geoJson }: MapOverlay): GeoJSON.FeatureCollection {
+  return JSON.parse(geoJson) as GeoJSON.FeatureCollection;
+}
 
-function getSource(overlay: MapOverlay): SourceSpecification {
-  const source = sourceByOverlay.get(overlay) ?? {
+function createSource(overlay: MapOverlay): SourceSpecification {
+  const { tolerance } = overlay;
+  return {
     type: 'geojson',
-    data: JSON.parse(overlay.geoJson) as GeoJSON.FeatureCollection,
-    ...(overlay.tolerance !== undefined && { tolerance: overlay.tolerance }),
+    data: parseOverlayData(overlay),
+    ...(tolerance !== undefined && { tolerance }),
   };
-  sourceByOverlay.set(overlay, source);
-  return source;
 }
 
 function listLayers({ id, layers }: MapOverlay): LayerSpecification[] {
@@ -23,10 +24,11 @@ function listLayers({ id, layers }: MapOverlay): LayerSpecification[] {
 export function createMapStyle({ underlay, tiles, overlays }: MapViewProps): StyleSpecification {
   return {
     version: 8,
+    transition: { duration: 0 },
     sources: {
       [TILE_SOURCE_ID]: { type: 'raster', ...tiles.source },
       ...Object.fromEntries(
-        [underlay, ...overlays].map((overlay) => [overlay.id, getSource(overlay)]),
+        [underlay, ...overlays].map((overlay) => [overlay.id, createSource(overlay)]),
       ),
     },
     layers: [

@@ -24,10 +24,12 @@ export interface MapSize {
   height: number;
 }
 
-/** Heights in dp of the edges of the map that other views cover. */
+/** Sizes in dp of the edges of the map that other views cover. */
 export interface MapPadding {
   top: number;
   bottom: number;
+  /** Applies to each side. */
+  horizontal?: number;
 }
 
 /** Returns world coordinates in dp, with y pointing south. */
@@ -68,9 +70,10 @@ export function fitViewport(bbox: BoundingBox, size: MapSize, padding: MapPaddin
   const [minLon, minLat, maxLon, maxLat] = bbox;
   const [minX, minY] = projectPosition({ lat: maxLat, lon: minLon }, 0);
   const [maxX, maxY] = projectPosition({ lat: minLat, lon: maxLon }, 0);
+  const uncoveredWidth = size.width - 2 * (padding.horizontal ?? 0);
   const uncoveredHeight = size.height - padding.top - padding.bottom;
   const scale = Math.min(
-    Math.max(size.width - 2 * FIT_MARGIN, FIT_MARGIN) / (maxX - minX),
+    Math.max(uncoveredWidth - 2 * FIT_MARGIN, FIT_MARGIN) / (maxX - minX),
     Math.max(uncoveredHeight - 2 * FIT_MARGIN, FIT_MARGIN) / (maxY - minY),
   );
   const center = unprojectPosition((minX + maxX) / 2, (minY + maxY) / 2, 0);

@@ -34,11 +34,17 @@ export function BannerSurface({
 
   useEffect(() => {
     entryProgress.set(withTiming(1, { duration: ENTRY_DURATION_MS }));
+  }, [entryProgress]);
+
+  useEffect(() => {
     AccessibilityInfo.announceForAccessibility(initialAnnouncement);
-  }, [entryProgress, initialAnnouncement]);
+  }, [initialAnnouncement]);
 
   return (
-    <Animated.View style={[styles.banner, shadow, { backgroundColor: colors[color] }, entryStyle]}>
+    <Animated.View
+      testID="banner"
+      style={[styles.banner, shadow, { backgroundColor: colors[color] }, entryStyle]}
+    >
       <View accessible style={styles.message}>
         {badge}
         <View style={styles.text}>{children}</View>

@@ -7,7 +7,7 @@ import { SPACING, TOUCH_TARGET } from '@ui/tokens';
 
 import { PositionSheet } from '../position/PositionSheet';
 import type { FollowCamera } from '../useFollowCamera';
-import { useIsShortWindow } from '../useIsShortWindow';
+import { useIsShortWindow } from '@ui/components/useIsShortWindow';
 import { CompassButton } from './CompassButton';
 
 interface MapControlsProps {

@@ -16,7 +16,7 @@ import { AheadDetails } from '../ahead/AheadDetails';
 import { ClimbSummary } from '../ahead/ClimbSummary';
 import { getProgressM } from '../progress';
 import { useCurrentTime } from '../useCurrentTime';
-import { useIsShortWindow } from '../useIsShortWindow';
+import { useIsShortWindow } from '@ui/components/useIsShortWindow';
 import { StatusChips } from './StatusChips';
 import { usePanelExpansion } from './usePanelExpansion';
 

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-/** Below this height in dp, a banner and the full panel leave too little of the map. */
+/** Below this height in dp, the regular panels leave too little of the map. */
 const MIN_REGULAR_HEIGHT = 660;
 
 export function useIsShortWindow(): boolean {
