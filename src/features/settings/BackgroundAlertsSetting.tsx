@@ -11,7 +11,7 @@ export function BackgroundAlertsSetting(): ReactNode {
   const { backgroundAlerts } = useSettings();
   const updateSettings = useSettingsStore((state) => state.updateSettings);
   const enableBackgroundAlerts = useFollowStore((state) => state.enableBackgroundAlerts);
-  const isBlocked = useFollowStore((state) => state.notificationAccess === 'denied');
+  const isBlocked = useFollowStore((state) => state.notificationAccess !== 'granted');
 
   return (
     <>
@@ -39,5 +39,5 @@ export function BackgroundAlertsSetting(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
+  notice: { marginHorizontal: SPACING.lg, marginTop: SPACING.xs, marginBottom: SPACING.md },
 });

@@ -1,9 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useColors } from '../theme';
 import { SPACING } from '../tokens';
 import { AppText } from './AppText';
+import { useLayoutWidth } from './useLayoutWidth';
 
 const VALUE_FONT_SIZES = { large: 32, medium: 24, small: 18 };
 const UNIT_FONT_SIZE = 14;
@@ -33,7 +34,7 @@ function computeMaxFontSize({ value = '–', unit = '' }: Stat, columnWidth: num
 export function StatRow({ stats, size = 'medium' }: StatRowProps): ReactNode {
   const colors = useColors();
   const { fontScale, width: windowWidth } = useWindowDimensions();
-  const [rowWidth, setRowWidth] = useState(windowWidth);
+  const [rowWidth, onLayout] = useLayoutWidth(windowWidth);
   const fontSize = Math.floor(
     Math.min(
       VALUE_FONT_SIZES[size] * fontScale,
@@ -43,13 +44,7 @@ export function StatRow({ stats, size = 'medium' }: StatRowProps): ReactNode {
   const lineHeight = Math.round(fontSize * 1.2);
 
   return (
-    <View
-      style={styles.row}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A screen that is covered by another can report a width of 0.
-        if (layout.width > 0) setRowWidth(layout.width);
-      }}
-    >
+    <View style={styles.row} onLayout={onLayout}>
       {stats.map(({ label, value, unit }, index) => (
         <View
           key={label}
@@ -65,7 +60,7 @@ export function StatRow({ stats, size = 'medium' }: StatRowProps): ReactNode {
             variant="title"
             allowFontScaling={false}
             numberOfLines={1}
-            style={{ fontSize, lineHeight }}
+            style={{ fontSize, lineHeight, height: lineHeight }}
           >
             {value ?? '–'}
             {unit !== undefined && (

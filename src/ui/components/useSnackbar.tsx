@@ -15,7 +15,8 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
   const dismissSnackbar = (): void => setMessage(null);
   return (
     <SnackbarContext value={setMessage}>
-      {children}
+      {/* A second host puts sheets and dialogs inside this context, and under the message. */}
+      <Portal.Host>{children}</Portal.Host>
       {message !== null && (
         <Portal key={message}>
           <Snackbar
