@@ -43,15 +43,16 @@ test('Route Detail of a trek', async ({ simulator, captureScreen }) => {
   await captureScreen('detail-trek');
 });
 
-test('Route Detail map states', async ({ app, simulator, tileServer, captureScreen }) => {
-  const routeId = await simulator.importSample(OUT_AND_BACK_SAMPLE);
+test('Route Detail download offer', async ({ app, simulator, captureScreen }) => {
+  await simulator.importSample();
   await app.getByRole('button', { name: 'Start following' }).click();
   await captureScreen('detail-download-offer');
+});
 
+test('Route Detail map states', async ({ app, simulator, tileServer, captureScreen }) => {
+  const routeId = await simulator.importSample(OUT_AND_BACK_SAMPLE);
   tileServer.setFaults({ delayMs: 1000 });
-  await app.getByRole('button', { name: 'Download map', exact: true }).click();
-  await app.getByRole('button', { name: 'Start', exact: true }).click();
-  await app.getByRole('button', { name: 'Pause' }).waitFor();
+  await simulator.startDownload();
   await simulator.returnToRoutes();
   await simulator.openPath(`/routes/${routeId}`);
   await captureScreen('detail-map-partial', { skipTileWait: true });

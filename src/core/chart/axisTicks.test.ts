@@ -1,7 +1,7 @@
 import { assert, integer, property } from 'fast-check';
 
-import { DISTANCE_UNITS, LENGTH_UNITS } from '../format/measurements';
 import { createAxisTicks } from './axisTicks';
+import { DISTANCE_UNITS, LENGTH_UNITS } from '../format/measurements';
 
 function listLabels(...parameters: Parameters<typeof createAxisTicks>) {
   return createAxisTicks(...parameters).map(({ label }) => label);

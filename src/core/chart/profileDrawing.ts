@@ -1,10 +1,16 @@
 import { interpolate } from '../math';
+import type { ChartScale } from './chartScale';
 import { computeGrade, type ElevationProfile, getElevationM } from '../route/elevationProfile';
 import { classifyGrade, type GradeClass } from '../route/gradeClass';
-import type { ChartScale } from './chartScale';
 
 /** Narrower color bands read as stripes rather than as slopes. */
-const MIN_BAND_WIDTH = 5;
+const PREFERRED_BAND_WIDTH = 5;
+
+/** A longer band would average a trek's climbs away. */
+const MAX_BAND_LENGTH_M = 1000;
+
+/** Takes precedence over `MAX_BAND_LENGTH_M`, which bounds the number of bands. */
+const MIN_BAND_WIDTH = 2;
 
 /** SVG path data of a profile. Its size depends on the plot's width alone. */
 export interface ProfileDrawing {
@@ -46,12 +52,17 @@ export function computeChartGrade(
   scale: ChartScale,
   distanceAlongM: number,
 ): number {
-  return computeGrade(profile, distanceAlongM, scale.getDistanceM(MIN_BAND_WIDTH));
+  return computeGrade(profile, distanceAlongM, computeBandLengthM(scale));
+}
+
+function computeBandLengthM({ getDistanceM }: ChartScale): number {
+  const preferredLengthM = Math.min(getDistanceM(PREFERRED_BAND_WIDTH), MAX_BAND_LENGTH_M);
+  return Math.max(preferredLengthM, getDistanceM(MIN_BAND_WIDTH));
 }
 
 /** Returns consecutive bands that cover the route, each of another class than its neighbors. */
 function createGradeBands(profile: ElevationProfile, scale: ChartScale): GradeBand[] {
-  const sliceCount = Math.max(1, Math.floor(scale.width / MIN_BAND_WIDTH));
+  const sliceCount = Math.round(profile.distanceM / computeBandLengthM(scale));
   const sliceLengthM = profile.distanceM / sliceCount;
   const bands: GradeBand[] = [];
   for (let index = 0; index < sliceCount; index += 1) {

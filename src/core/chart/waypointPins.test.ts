@@ -1,8 +1,8 @@
 import { createProfile } from '@dev/testing/modelBuilders';
 
-import { listWaypointPasses } from '../route/waypoints';
 import { createChartScale } from './chartScale';
 import { layOutWaypointPins } from './waypointPins';
+import { listWaypointPasses } from '../route/waypoints';
 
 const profile = createProfile([0, 100], [3000, 400]);
 const scale = createChartScale(profile, { width: 300, height: 100 });

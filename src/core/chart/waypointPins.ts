@@ -1,6 +1,6 @@
+import type { ChartScale } from './chartScale';
 import { type ElevationProfile, getElevationM } from '../route/elevationProfile';
 import type { WaypointPass } from '../route/waypoints';
-import type { ChartScale } from './chartScale';
 
 /** A waypoint pass on the profile line. */
 export interface WaypointPin {

@@ -1,10 +1,10 @@
-import type { RouteWaypoint } from '../route/waypoints';
 import {
   formatTrekDays,
   formatWalkingTime,
   formatWaypointName,
   formatWaypointOffset,
 } from './routeTexts';
+import type { RouteWaypoint } from '../route/waypoints';
 
 const WAYPOINT: RouteWaypoint = {
   lat: 46.5,

@@ -1,9 +1,9 @@
-import { countTrekDays, TREK_DAY_MINUTES } from '../route/walkingTime';
-import { isOffRoute, type RouteWaypoint } from '../route/waypoints';
-import type { Units } from '../settings/settings';
 import { formatLength, formatProximity, joinMeasurement } from './measurements';
 import { formatCount } from './numbers';
 import { formatDuration } from './time';
+import { countTrekDays, TREK_DAY_MINUTES } from '../route/walkingTime';
+import { isOffRoute, type RouteWaypoint } from '../route/waypoints';
+import type { Units } from '../settings/settings';
 
 /** Rounds to the precision that the estimate has: 1 min when short, then 5 min, then 1 h. */
 export function formatWalkingTime(minutes: number): string {

@@ -1,9 +1,9 @@
 import { getTimes, type SunTimes } from 'suncalc';
 
-import type { LatLon } from '../geo/types';
 import { estimateReachM, estimateSection, type SectionEstimate } from './ahead';
 import type { RouteModel } from './routeModel';
 import { MAX_DAY_WALK_MINUTES } from './walkingTime';
+import type { LatLon } from '../geo/types';
 
 const MS_PER_MINUTE = 60_000;
 const HALF_DAY_MS = 12 * 60 * MS_PER_MINUTE;

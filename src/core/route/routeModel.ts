@@ -1,6 +1,3 @@
-import { createSegmentIndex, type SegmentIndex } from '../geo/segmentIndex';
-import { computeDistanceM } from '../geo/sphere';
-import type { BoundingBox } from '../geo/types';
 import { type Climb, findClimbs } from './climbs';
 import { computeCumulativeGain, type CumulativeGain } from './cumulativeGain';
 import { createElevationProfile, type ElevationProfile } from './elevationProfile';
@@ -13,6 +10,9 @@ import {
   type RouteWaypoint,
   type WaypointPass,
 } from './waypoints';
+import { createSegmentIndex, type SegmentIndex } from '../geo/segmentIndex';
+import { computeDistanceM } from '../geo/sphere';
+import type { BoundingBox } from '../geo/types';
 
 /** A recording often stops on the other side of the parking lot from where it started. */
 const MAX_LOOP_OPENING_M = 100;

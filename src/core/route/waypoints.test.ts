@@ -6,8 +6,8 @@ import {
   type Offset,
 } from '@dev/testing/routeBuilders';
 
-import { createSegmentIndex } from '../geo/segmentIndex';
 import { computeWaypointBounds, getWaypointElevationM, locateWaypoints } from './waypoints';
+import { createSegmentIndex } from '../geo/segmentIndex';
 
 const STRAIGHT: Offset[] = [
   [0, 0],

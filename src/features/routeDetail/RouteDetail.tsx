@@ -5,12 +5,14 @@ import Animated from 'react-native-reanimated';
 import type { RouteModel } from '@core/route/routeModel';
 import type { Route } from '@core/route/types';
 import { ListRow } from '@ui/components/ListRow';
+import { useIsShortWindow } from '@ui/components/useIsShortWindow';
 import type { RouteDialogName } from '@ui/routeDialogs/RouteActionDialogs';
 import { useColors } from '@ui/theme';
 import { SPACING } from '@ui/tokens';
 
 import { DetailActions } from './DetailActions';
 import { DetailMap } from './DetailMap';
+import { DownloadButton } from './DownloadButton';
 import { CollapsingMap } from './layout/CollapsingMap';
 import { DetailHeader } from './layout/DetailHeader';
 import { useDetailScroll } from './layout/useDetailScroll';
@@ -28,6 +30,7 @@ interface RouteDetailProps {
 
 export function RouteDetail({ route, model, onOpenDialog }: RouteDetailProps): ReactNode {
   const colors = useColors();
+  const isShortWindow = useIsShortWindow();
   const items = useMemo(() => listRouteItems(model), [model]);
   const selection = useRouteSelection(model);
   const { mapHeight, scrollOffset, listProps, handleOverviewLayout, scrollToOverview } =
@@ -51,7 +54,7 @@ export function RouteDetail({ route, model, onOpenDialog }: RouteDetailProps): R
         onOpenMenu={() => onOpenDialog('menu')}
       />
       <CollapsingMap height={mapHeight} scrollOffset={scrollOffset}>
-        <DetailMap model={model} selection={selection} />
+        <DetailMap routeId={route.id} model={model} selection={selection} />
       </CollapsingMap>
       <Animated.FlatList
         {...listProps}
@@ -73,6 +76,7 @@ export function RouteDetail({ route, model, onOpenDialog }: RouteDetailProps): R
             <View onLayout={handleOverviewLayout}>
               <RouteOverview route={route} model={model} items={items} selection={selection} />
             </View>
+            {isShortWindow && <DownloadButton routeId={route.id} style={styles.downloadButton} />}
             <PlanningRows route={route} model={model} />
           </>
         }
@@ -86,12 +90,13 @@ export function RouteDetail({ route, model, onOpenDialog }: RouteDetailProps): R
           />
         }
       />
-      <DetailActions routeId={route.id} />
+      <DetailActions routeId={route.id} hasDownloadButton={!isShortWindow} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  downloadButton: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
   deleteRow: { marginVertical: SPACING.sm },
 });

@@ -3,7 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import type { Units } from '@core/settings/settings';
 import { createFakeServices, relaunchFakeServices } from '@dev/fakes/fakeServices';
-import { pressControl, renderApp } from '@dev/testing/renderApp';
+import { advanceTime, pressControl, renderApp } from '@dev/testing/renderApp';
 import { createPosition } from '@dev/testing/routeBuilders';
 import { seedRoute } from '@dev/testing/seedRoute';
 import { TWO_HILL_GPX } from '@dev/testing/twoHillRoute';
@@ -20,11 +20,12 @@ async function openRouteDetail(units: Units = 'metric') {
   return { ...app, routeUrl };
 }
 
-function dragOnChart(routeFraction: number, units: Units = 'metric') {
+async function dragOnChart(routeFraction: number, units: Units = 'metric') {
   const startX = ELEVATION_AXIS_WIDTHS[units];
   const endX = startX + routeFraction * PLOT_WIDTH;
   const layout = { width: startX + PLOT_WIDTH };
   fireEvent(screen.getByLabelText('Elevation chart'), 'layout', { nativeEvent: { layout } });
+  await advanceTime();
   act(() =>
     fireGestureHandler(getByGestureTestId('elevation-chart-drag'), [
       { x: startX },
@@ -73,8 +74,8 @@ describe.each([
       expect(screen.getByLabelText(label)).toBeOnTheScreen();
   });
 
-  test('dragging on the chart shows distance, altitude and grade', () => {
-    dragOnChart(0.7, units);
+  test('dragging on the chart shows distance, altitude and grade', async () => {
+    await dragOnChart(0.7, units);
 
     expect(screen.getByText(readout)).toBeOnTheScreen();
   });
@@ -98,7 +99,7 @@ describe('the chart', () => {
   test('moves a marker on the map', async () => {
     const { fakes } = await openRouteDetail();
 
-    dragOnChart(0.7);
+    await dragOnChart(0.7);
 
     const [marker] = fakes.MapView.getFeatures('cursor');
     expect(marker).toHaveProperty(
@@ -132,7 +133,7 @@ describe('selection', () => {
 
   test('tapping a climb highlights its share of the chart', async () => {
     await openRouteDetail();
-    dragOnChart(0);
+    await dragOnChart(0);
 
     await pressControl(/Climb 2/);
 
@@ -160,7 +161,7 @@ describe('selection', () => {
     const { fakes } = await openRouteDetail();
     await pressControl(/Climb 2/);
 
-    dragOnChart(0.4);
+    await dragOnChart(0.4);
 
     expect(fakes.MapView.getFeatures('highlight')).toEqual([]);
   });

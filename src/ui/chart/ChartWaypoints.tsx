@@ -12,6 +12,9 @@ import { useColors } from '../theme';
 const BADGE_SIZE = 20;
 const STEM_HEIGHT = 7;
 
+/** Keeps a badge at the start of the route clear of the elevation labels. */
+const MIN_BADGE_X = 5;
+
 export const PIN_HEIGHT = BADGE_SIZE + STEM_HEIGHT;
 
 interface ChartWaypointsProps {
@@ -29,7 +32,9 @@ export const ChartWaypoints = memo(function ChartWaypoints({
   const colors = useColors();
   return layOutWaypointPins(passes, profile, scale, BADGE_SIZE + 2).map(({ number, x, y }) => (
     <View key={x} style={[styles.pin, { left: x - BADGE_SIZE / 2, top: y - PIN_HEIGHT }]}>
-      <WaypointBadge number={number} size={BADGE_SIZE} />
+      <View style={{ left: Math.max(MIN_BADGE_X - x, 0) }}>
+        <WaypointBadge number={number} size={BADGE_SIZE} />
+      </View>
       <View style={[styles.stem, { backgroundColor: colors.secondary }]} />
     </View>
   ));
@@ -37,5 +42,6 @@ export const ChartWaypoints = memo(function ChartWaypoints({
 
 const styles = StyleSheet.create({
   pin: { position: 'absolute', alignItems: 'center' },
-  stem: { width: 2, height: STEM_HEIGHT },
+  // Reaches under the badge, which can be off center.
+  stem: { width: 2, height: STEM_HEIGHT + 2, marginTop: -2, zIndex: -1 },
 });

@@ -68,7 +68,8 @@ export function ElevationChart({
     .activeOffsetX([-SPACING.xs, SPACING.xs])
     .failOffsetY([-SPACING.sm, SPACING.sm])
     .onBegin(moveCursor)
-    .onUpdate(moveCursor);
+    .onUpdate(moveCursor)
+    .onEnd(moveCursor);
 
   function stepCursor({ nativeEvent }: AccessibilityActionEvent): void {
     const direction = nativeEvent.actionName === 'increment' ? 1 : -1;

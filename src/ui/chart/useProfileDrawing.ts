@@ -10,7 +10,8 @@ export function useProfileDrawing(
   { width, height }: PlotSize,
 ): { scale: ChartScale; drawing: ProfileDrawing } {
   return useMemo(() => {
-    const scale = createChartScale(profile, { width, height });
+    // The width is not positive while the window has no size.
+    const scale = createChartScale(profile, { width: Math.max(width, 1), height });
     return { scale, drawing: createProfileDrawing(profile, scale) };
   }, [profile, width, height]);
 }

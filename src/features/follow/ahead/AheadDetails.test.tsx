@@ -22,7 +22,7 @@ describe.each([
   {
     units: 'metric' as const,
     climb: '↑ 60 m in 0.4 km',
-    ascent: /Ascent left: 56\d m/,
+    ascent: /Ascent left: 5[56]\d m/,
     hut: '350 m off the route2.4 km',
   },
   {

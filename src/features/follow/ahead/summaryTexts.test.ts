@@ -8,13 +8,13 @@ const model = importModel(TWO_HILL_GPX);
 
 test('announces the next climb', () => {
   expect(summarizeAhead(model, 4000, 'metric')).toEqual({
-    title: 'Next climb in 2.0 km',
+    title: 'Climb in 2.0 km',
     caption: '↑ 500 m at 25% · 2 of 2',
   });
 });
 
 test('switches to meters when very near', () => {
-  expect(summarizeAhead(model, 960, 'metric').title).toBe('Next climb in 40 m');
+  expect(summarizeAhead(model, 960, 'metric').title).toBe('Climb in 40 m');
 });
 
 test('describes the finish after the last climb', () => {

@@ -55,7 +55,7 @@ function describeClimb(
     };
   }
   return {
-    title: `Next climb in ${formatDistanceAhead(distanceToStartM, units)}`,
+    title: `Climb in ${formatDistanceAhead(distanceToStartM, units)}`,
     caption: `${gain} at ${formatGrade(remainingGainM / remainingLengthM)} · ${number} of ${climbCount}`,
   };
 }
