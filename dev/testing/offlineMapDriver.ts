@@ -7,9 +7,9 @@ import { createStores, loadStores, type Stores } from '@state/createStores';
 import type { OfflineMapState } from '@state/offlineMaps/offlineMapState';
 import { selectMapAvailability, selectRouteArea } from '@state/offlineMaps/selectors';
 
-import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
 import { createGpx } from './routeBuilders';
 import { importGpxText } from './seedRoute';
+import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
 
 /** The app's real stores without its screens, and shortcuts for tests of offline maps. */
 export interface OfflineMapDriver {

@@ -17,7 +17,7 @@ async function openRouteDetail({ isOnline }: { isOnline: boolean }) {
 
 /** Resolves `tile` through the URL template that the map was given, as MapLibre does. */
 function canMapLoadTile({ MapView, disk, fileStore }: FakeServices, tile: TileCoordinate) {
-  const url = MapView.getProps().tiles.source.tiles?.[0].replace('{z}/{x}/{y}', getTileKey(tile));
+  const url = MapView.getProps().tiles.source.tiles[0].replace('{z}/{x}/{y}', getTileKey(tile));
   return [...disk.files].some(
     ([path, { bytes }]) => fileStore.getUri(path) === url && isCompletePng(bytes),
   );

@@ -1,11 +1,11 @@
-import { wrapAngleDeg } from '../geo/angles';
-import { METERS_PER_DEGREE } from '../geo/sphere';
-import type { BoundingBox } from '../geo/types';
-import type { RoutePoints } from '../route/types';
 import { computeCorridorRanges, sampleRoute } from './corridor';
 import { clampLatitude, computeTileWidthM, convertLatToTileY } from './mercator';
 import { computeBoxRanges, computeRangeBounds, countTiles, listRangeZooms } from './tileRanges';
 import type { AreaSelection, AreaShape, TileCoverage, TileRange } from './types';
+import { wrapAngleDeg } from '../geo/angles';
+import { METERS_PER_DEGREE } from '../geo/sphere';
+import type { BoundingBox } from '../geo/types';
+import type { RoutePoints } from '../route/types';
 
 /** Distance that an area extends beyond its route. */
 export const AREA_BUFFER_M = 1000;

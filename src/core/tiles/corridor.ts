@@ -1,8 +1,8 @@
+import { computeTileWidthM, convertLatToTileY, convertLonToTileX } from './mercator';
+import type { TileRange } from './types';
 import type { LatLon } from '../geo/types';
 import { getTotalDistanceM, interpolatePosition } from '../route/routePoints';
 import type { RoutePoints } from '../route/types';
-import { computeTileWidthM, convertLatToTileY, convertLonToTileX } from './mercator';
-import type { TileRange } from './types';
 
 const SAMPLE_SPACING_M = 200;
 

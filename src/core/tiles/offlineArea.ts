@@ -1,5 +1,5 @@
-import type { Route } from '../route/types';
 import type { AreaProgress, AreaSelection, OfflineArea } from './types';
+import type { Route } from '../route/types';
 
 type NewAreaFields = AreaSelection & Pick<OfflineArea, 'id' | 'bbox' | 'tileTotal' | 'createdAt'>;
 

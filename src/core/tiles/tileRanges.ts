@@ -1,4 +1,3 @@
-import type { BoundingBox, LatLon } from '../geo/types';
 import {
   convertLatToTileY,
   convertLonToTileX,
@@ -6,6 +5,7 @@ import {
   convertTileYToLat,
 } from './mercator';
 import type { TileCoordinate, TileRange } from './types';
+import type { BoundingBox, LatLon } from '../geo/types';
 
 export type TilePredicate = (tile: TileCoordinate) => boolean;
 

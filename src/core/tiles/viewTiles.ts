@@ -1,6 +1,6 @@
-import type { BoundingBox } from '../geo/types';
 import { computeBoxRanges, countTiles, findTileAt, listTiles } from './tileRanges';
 import type { TileCoordinate } from './types';
+import type { BoundingBox } from '../geo/types';
 
 /** More than the largest tablet shows. A larger count means that `bbox` and `z` do not match. */
 const MAX_VIEW_TILE_COUNT = 200;

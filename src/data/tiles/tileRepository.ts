@@ -1,9 +1,9 @@
+import { createSerialQueue } from '@core/serialQueue';
 import { getTileKey, type TilePredicate } from '@core/tiles/tileRanges';
 import type { TileCoordinate, TileRange } from '@core/tiles/types';
 import type { FileInfo, FileStore } from '@services/fileStore';
 
 import { writeFileAtomically } from '../atomicWrite';
-import { createSerialQueue } from '@core/serialQueue';
 import { createTimeSlicer } from '../timeSlicer';
 import { getColumnPath, listAllTiles, listStoredTiles, TILE_DIRECTORY } from './tileDirectory';
 

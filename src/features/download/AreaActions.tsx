@@ -4,8 +4,8 @@ import type { OfflineArea } from '@core/tiles/types';
 import { useAreaCommands } from '@state/offlineMaps/useAreaCommands';
 import { ActionBar } from '@ui/components/ActionBar';
 import { useGoBack } from '@ui/components/useGoBack';
-import { createDownloadAction } from '@ui/offlineArea/downloadAction';
 import { DeleteMapDialog } from '@ui/offlineArea/DeleteMapDialog';
+import { createDownloadAction } from '@ui/offlineArea/downloadAction';
 
 interface AreaActionsProps {
   area: OfflineArea;

@@ -1,8 +1,8 @@
+import { createSerialQueue } from '@core/serialQueue';
 import { isAreaReady } from '@core/tiles/offlineArea';
 import { createTileLookup, type TilePredicate } from '@core/tiles/tileRanges';
 import type { OfflineArea, TileCoverage } from '@core/tiles/types';
 import type { OfflineAreaRepository } from '@data/offlineAreaRepository';
-import { createSerialQueue } from '@core/serialQueue';
 import type { Logger } from '@services/system';
 
 import type { OfflineMapStore } from './offlineMapState';

@@ -1,6 +1,6 @@
-import { createOfflineArea, isAreaActive } from '@core/tiles/offlineArea';
-import { estimateArea, findExceededLimit } from '@core/tiles/downloadLimits';
 import { createSerialQueue } from '@core/serialQueue';
+import { estimateArea, findExceededLimit } from '@core/tiles/downloadLimits';
+import { createOfflineArea, isAreaActive } from '@core/tiles/offlineArea';
 
 import { deleteAreaFiles, loadAreaRecords, loadCoverages, verifyAreas } from './areaRecovery';
 import type { DownloadScheduler } from './downloadScheduler';

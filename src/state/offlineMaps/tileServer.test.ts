@@ -161,12 +161,12 @@ test('sends no request between Start following and Stop, then finishes the downl
   server.clearRequests();
   const { startFollowing, stopFollowing } = driver.stores.followStore.getState();
 
-  await startFollowing(route, loadedRoute.getModel(route));
+  startFollowing(route, loadedRoute.getModel(route));
   driver.getState().requestViewTiles([9, 47, 9.05, 47.05], 14);
   const stopTimeMs = Date.now() + 120_000;
   await waitUntil(() => Date.now() >= stopTimeMs);
   const requestsDuringFollow = server.getRequests();
-  await stopFollowing();
+  stopFollowing();
   await waitForDownloads(driver);
 
   expect(requestsDuringFollow).toEqual([]);
