@@ -23,7 +23,12 @@ export function createStores(services: Services): Stores {
   const routeModelCache = createRouteModelCache(routeStore);
   const importStore = createImportStore(services, routeStore);
   const offlineMapStore = createOfflineMapStore(services, routeStore);
-  const followStore = createFollowStore(services, { settingsStore, routeStore, offlineMapStore });
+  const followStore = createFollowStore(services, {
+    settingsStore,
+    routeStore,
+    routeModelCache,
+    offlineMapStore,
+  });
   return { settingsStore, routeStore, routeModelCache, importStore, offlineMapStore, followStore };
 }
 

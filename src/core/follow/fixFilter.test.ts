@@ -93,9 +93,18 @@ test('keeps using fixes after one with a time far in the future', () => {
 test.each([-3_600_000, 3_600_000])('alerts when GPS time is %d ms from the clock', (skewMs) => {
   const driver = createSessionDriver();
 
-  for (const time of [1000, 2000, 3000]) driver.sendFixes([80], { time: time + skewMs });
+  for (const time of [1000, 2000, 3000, 4000]) driver.sendFixes([80], { time: time + skewMs });
 
   expect(driver.alerts).toEqual(['offRoute']);
+});
+
+test('only draws a cached fix, also when it is delivered twice', () => {
+  const driver = createSessionDriver();
+  const cachedFix = { time: -3_600_000 };
+
+  driver.sendFixes([0, 0], cachedFix);
+
+  expect(driver.session).toMatchObject({ state: 'acquiring', signal: 'none', lastFix: cachedFix });
 });
 
 describe('Battery saver', () => {

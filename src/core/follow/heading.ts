@@ -1,5 +1,5 @@
-import { normalizeBearingDeg, wrapAngleDeg } from '../geo/angles';
 import type { FollowSession } from './session';
+import { normalizeBearingDeg, wrapAngleDeg } from '../geo/angles';
 
 /** Share of the remaining turn that one smoothing step covers. */
 const SMOOTHING_FACTOR = 0.5;

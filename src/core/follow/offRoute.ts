@@ -1,7 +1,7 @@
-import { projectOntoRange, type RouteProjection } from '../geo/projection';
-import { computeBearingDeg } from '../geo/sphere';
 import type { Fix } from './fix';
 import type { FollowContext, FollowedRoute, FollowSession } from './session';
+import { projectOntoRange, type RouteProjection } from '../geo/projection';
+import { computeBearingDeg } from '../geo/sphere';
 
 /** Points on each side of `nearestIndex` that the first search covers. */
 const SEARCH_WINDOW_POINT_COUNT = 200;

@@ -1,9 +1,9 @@
 import { computeDistanceM } from '../geo/sphere';
 import { clamp } from '../math';
-import { getTotalDistanceM, interpolatePosition } from '../route/routePoints';
 import type { Fix } from './fix';
 import { matchProgress } from './progressMatcher';
 import type { FollowedRoute, FollowSession } from './session';
+import { getTotalDistanceM, interpolatePosition } from '../route/routePoints';
 
 /** A larger change of `distanceAlongM` in one fix is a jump: a shortcut, an outage or another pass. */
 const MAX_CONTINUOUS_ADVANCE_M = 60;

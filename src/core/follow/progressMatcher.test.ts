@@ -2,8 +2,8 @@ import { parsePath } from '@dev/testing/follow/fixBuilders';
 import { createSessionDriver } from '@dev/testing/follow/sessionDriver';
 import { createPoints, createPosition, densifyOffsets } from '@dev/testing/routeBuilders';
 
-import { createSegmentIndex } from '../geo/segmentIndex';
 import { matchProgress } from './progressMatcher';
+import { createSegmentIndex } from '../geo/segmentIndex';
 
 const PATHS = {
   loop: '0,0 0,800 800,800 800,0 0,0',

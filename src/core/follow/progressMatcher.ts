@@ -3,12 +3,12 @@
  * point cannot tell the two legs of an out-and-back apart; the history of movement can. Every cost
  * is in meters.
  */
+import type { FollowedRoute, MatcherState, ProgressHypothesis } from './session';
 import { projectOntoRange, type RouteProjection } from '../geo/projection';
 import { computeDistanceM } from '../geo/sphere';
 import type { LatLon } from '../geo/types';
 import { findFloorIndex } from '../math';
 import { getTotalDistanceM } from '../route/routePoints';
-import type { FollowedRoute, MatcherState, ProgressHypothesis } from './session';
 
 /** Movement between two steps. It exceeds GPS noise, so that a rest adds no evidence. */
 const STEP_DISTANCE_M = 25;

@@ -1,6 +1,6 @@
+import type { FollowSession } from './session';
 import { computeDistanceM } from '../geo/sphere';
 import type { GpsMode } from '../settings/settings';
-import type { FollowSession } from './session';
 
 /**
  * The distance filter of Battery saver. It applies to drawing only: if the system applied it, a

@@ -1,7 +1,7 @@
+import type { Fix } from './fix';
 import type { LatLon } from '../geo/types';
 import type { RouteModel } from '../route/routeModel';
 import type { Settings } from '../settings/settings';
-import type { Fix } from './fix';
 
 /** The followed route, in walking direction. */
 export type FollowedRoute = Pick<RouteModel, 'points' | 'gapIndices' | 'isLoop' | 'segmentIndex'>;

@@ -121,7 +121,7 @@ function applyBatch(
   nowMs: number,
   context: FollowContext,
 ): FollowTransition {
-  // No `tick` arrives while Android suspends timers in the background.
+  // No `tick` arrives in the background, where Android suspends timers.
   let session = applyDeadlines(previous, nowMs);
   for (const fix of fixes) session = applyFix(session, fix, nowMs, context);
 
@@ -143,33 +143,35 @@ function applyFix(
   context: FollowContext,
 ): FollowSession {
   const timeoutAtMs = nowMs + GPS_TIMEOUT_MS;
+  const session = { ...previous, lastFix: fix, signalExpiresAtMs: timeoutAtMs };
   switch (classifyFix(previous, fix, nowMs, context)) {
     case 'discarded':
       return previous;
+    case 'cached':
+      return { ...session, signal: 'none' };
     case 'weak':
-      return { ...previous, lastFix: fix, signal: 'weak', signalExpiresAtMs: timeoutAtMs };
-    case 'usable': {
-      const session = updateOffRouteState(previous, fix, context);
+      return { ...session, signal: 'weak' };
+    case 'usable':
       return {
-        ...(session.offCount === 0 && !session.hasLeftRoute
-          ? updateProgress(session, fix, context.route)
-          : session),
-        lastFix: fix,
-        lastUsableFix: fix,
+        ...locateFix(session, fix, context),
         signal: 'good',
-        signalExpiresAtMs: timeoutAtMs,
+        lastUsableFix: fix,
         gpsTimeoutAtMs: timeoutAtMs,
       };
-    }
   }
 }
 
-function isOffRouteAlertDue(session: FollowSession, nowMs: number): boolean {
-  if (session.state !== 'offRoute' || session.mutedUntil !== null || session.hasArrived)
-    return false;
+function locateFix(previous: FollowSession, fix: Fix, context: FollowContext): FollowSession {
+  const session = updateOffRouteState(previous, fix, context);
+  const isOnLine = session.state === 'onRoute' && session.offCount === 0;
+  return isOnLine ? updateProgress(session, fix, context.route) : session;
+}
+
+function isOffRouteAlertDue(
+  { state, mutedUntil, hasArrived, lastAlertAtMs }: FollowSession,
+  nowMs: number,
+): boolean {
+  if (state !== 'offRoute' || mutedUntil !== null || hasArrived) return false;
   // The absolute value keeps the repeat going after the clock has been set back.
-  return (
-    session.lastAlertAtMs === null ||
-    Math.abs(nowMs - session.lastAlertAtMs) >= ALERT_REPEAT_INTERVAL_MS
-  );
+  return lastAlertAtMs === null || Math.abs(nowMs - lastAlertAtMs) >= ALERT_REPEAT_INTERVAL_MS;
 }

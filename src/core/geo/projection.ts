@@ -1,8 +1,8 @@
 import { interpolate } from '../math';
-import type { RoutePoints } from '../route/types';
 import { RADIANS_PER_DEGREE, wrapAngleDeg } from './angles';
 import { computeDistanceM } from './sphere';
 import type { LatLon } from './types';
+import type { RoutePoints } from '../route/types';
 
 /** The point of a route, or of a part of it, that is nearest to a position. */
 export interface RouteProjection {

@@ -7,12 +7,12 @@ import {
   type Offset,
 } from '@dev/testing/routeBuilders';
 
-import { getPosition } from '../route/routePoints';
-import type { RoutePoints } from '../route/types';
 import { RADIANS_PER_DEGREE } from './angles';
 import { createSegmentIndex } from './segmentIndex';
 import { computeBearingDeg, computeDistanceM } from './sphere';
 import type { LatLon } from './types';
+import { getPosition } from '../route/routePoints';
+import type { RoutePoints } from '../route/types';
 
 /** The reference is built on great-circle bearings, so it differs slightly from the planar search. */
 const RELATIVE_TOLERANCE = 0.001;

@@ -1,10 +1,10 @@
 import Flatbush from 'flatbush';
 
-import type { RoutePoints } from '../route/types';
 import { RADIANS_PER_DEGREE, wrapAngleDeg } from './angles';
 import { projectOntoRange, type RouteProjection } from './projection';
 import { METERS_PER_DEGREE } from './sphere';
 import type { LatLon } from './types';
+import type { RoutePoints } from '../route/types';
 
 const SEGMENTS_PER_BOX = 32;
 

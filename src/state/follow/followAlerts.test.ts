@@ -1,10 +1,10 @@
+import type { Settings } from '@core/settings/settings';
 import { createFix } from '@dev/testing/follow/fixBuilders';
 import {
   createStoreDriver,
   flushPromises,
   startStoreDriver,
 } from '@dev/testing/follow/storeDriver';
-import type { Settings } from '@core/settings/settings';
 
 async function startInBackground(settings: Partial<Settings> = {}) {
   const driver = await startStoreDriver({ backgroundAlerts: true, ...settings });
@@ -105,8 +105,8 @@ test.each([
   await setForeground(isForeground);
 
   fakes.locationSource.emitFixes([
-    createFix([0, 4800], { time: 1 }),
-    createFix([0, 5000], { time: 2 }),
+    createFix([0, 4800], { time: Date.now() - 1000 }),
+    createFix([0, 5000]),
   ]);
   await flushPromises();
 

@@ -80,8 +80,9 @@ export function createFollowController(
       resources.fixWatcher.retry();
     } catch (error) {
       logger.logError('Failed to read locationAccess', error);
-      if (activeSession && getState().locationAccess !== 'granted')
+      if (activeSession && getState().locationAccess !== 'granted') {
         updateState({ hasStartFailed: true });
+      }
     }
   }
 

@@ -1,8 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createRouteModel } from '@core/route/routeModel';
-
 import type { OfflineMapState } from '../offlineMaps/offlineMapState';
+import type { RouteModelCache } from '../routeModelCache';
 import type { RouteStore } from '../routeStore';
 import type { SettingsStore } from '../settingsStore';
 import { createFollowController, type FollowServices } from './followController';
@@ -11,13 +10,14 @@ import { type FollowState, IDLE_SNAPSHOT } from './followState';
 interface FollowDependencies {
   settingsStore: SettingsStore;
   routeStore: RouteStore;
-  offlineMapStore: { getState: () => Pick<OfflineMapState, 'suspendRequests' | 'resumeRequests'> };
+  routeModelCache: RouteModelCache;
+  offlineMapStore: StoreApi<OfflineMapState>;
 }
 
 /** Follow runs entirely in this store, so no screen has to be mounted for an alert to sound. */
 export function createFollowStore(
   services: FollowServices,
-  { settingsStore, routeStore, offlineMapStore }: FollowDependencies,
+  { settingsStore, routeStore, routeModelCache, offlineMapStore }: FollowDependencies,
 ): StoreApi<FollowState> {
   const { appLifecycle, locationSource, notifier } = services;
 
@@ -69,14 +69,15 @@ export function createFollowStore(
       async reverseRoute() {
         const { routeId, model } = get();
         if (routeId === null || model === null) return { ok: true, value: null };
-        const { loadGeometry, updateRoute } = routeStore.getState();
-        const geometry = await loadGeometry(routeId);
-        if (!geometry.ok) return geometry;
-        const route = await updateRoute(routeId, { isReversed: !model.isReversed });
-        if (!route.ok) return route;
+        const loadedRoute = await routeModelCache.loadRoute(routeId);
+        if (!loadedRoute) return { ok: false, code: 'unreadable' };
+        const isReversed = !model.isReversed;
+        const update = await routeStore.getState().updateRoute(routeId, { isReversed });
+        if (!update.ok) return update;
         // Stop or a second tap can have replaced `model` in the meantime.
-        if (get().model === model)
-          getActiveSession()?.reverseSession(createRouteModel(route.value, geometry.value));
+        if (get().model === model) {
+          getActiveSession()?.reverseSession(loadedRoute.getModel(update.value));
+        }
         return { ok: true, value: null };
       },
       dismissReverseOffer: () => getActiveSession()?.dispatchEvent({ type: 'dismissReverseOffer' }),
