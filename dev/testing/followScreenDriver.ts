@@ -39,7 +39,7 @@ export async function openFollowScreen({
   async function emitFixesAt(offsets: Offset[], overrides: Partial<Fix> = {}): Promise<void> {
     for (const offset of offsets) {
       await advanceTime(1000);
-      const fix = createFix(offset, { altM: 1000, time: Date.now(), ...overrides });
+      const fix = createFix(offset, { altM: 1000, ...overrides });
       act(() => fakes.locationSource.emitFixes([fix]));
     }
     await advanceTime();

@@ -12,9 +12,11 @@ export function publishMapState(map: MapLibreMap): void {
   const { dataset } = map.getContainer();
   const loadedTileZooms = new Set<number>();
 
-  map.on('render', () => {
-    dataset.idle = 'false';
-  });
+  for (const eventName of ['movestart', 'dataloading', 'render'] as const) {
+    map.on(eventName, () => {
+      dataset.idle = 'false';
+    });
+  }
   map.on('idle', () => {
     dataset.idle = 'true';
   });

@@ -11,7 +11,6 @@ import { SPACING } from '@ui/tokens';
 
 import { FollowBanner } from './banners/FollowBanner';
 import { useBannerKind } from './banners/useBannerKind';
-import { BackgroundAlertWarning } from './controls/BackgroundAlertWarning';
 import { MapControls } from './controls/MapControls';
 import { FollowMap } from './FollowMap';
 import { FollowPanel } from './panel/FollowPanel';
@@ -20,7 +19,7 @@ import { ProgressFigures } from './ProgressFigures';
 import { StopDialog } from './StopDialog';
 import { useFollowCamera } from './useFollowCamera';
 import { useFollowExit } from './useFollowExit';
-import { useSettledHeight } from './useSettledHeight';
+import { useFollowLayout } from './useFollowLayout';
 
 interface FollowViewProps {
   model: RouteModel;
@@ -34,17 +33,11 @@ export function FollowView({ model, session }: FollowViewProps): ReactNode {
   const camera = useFollowCamera(trackedSession?.lastFix ?? null);
   const { bannerKind, requestBackgroundAlerts, dismissBackgroundResult } = useBannerKind(session);
   const { isConfirming, cancelExit, exitFollow } = useFollowExit(session.routeId, problem === null);
-  const [headerHeight, handleHeaderLayout] = useSettledHeight();
-  const [panelHeight, handlePanelLayout] = useSettledHeight();
+  const { mapPadding, maxPanelHeight, handleHeaderLayout, handlePanelLayout } = useFollowLayout();
 
   return (
     <View style={styles.screen}>
-      <FollowMap
-        model={model}
-        session={trackedSession}
-        camera={camera}
-        padding={{ top: headerHeight, bottom: panelHeight }}
-      />
+      <FollowMap model={model} session={trackedSession} camera={camera} padding={mapPadding} />
       <StatusBarScrim />
 
       <View
@@ -69,20 +62,17 @@ export function FollowView({ model, session }: FollowViewProps): ReactNode {
         )}
       </View>
 
-      {!problem && (
-        <MapControls camera={camera} hasPosition={session.lastFix !== null}>
-          <BackgroundAlertWarning bannerKind={bannerKind} onPress={requestBackgroundAlerts} />
-        </MapControls>
-      )}
+      {!problem && <MapControls camera={camera} hasPosition={session.lastFix !== null} />}
 
-      <View onLayout={handlePanelLayout} style={styles.panel}>
+      <View onLayout={handlePanelLayout} style={{ maxHeight: maxPanelHeight }}>
         {problem ? (
           <LocationProblemPanel problem={problem} onStop={exitFollow} />
         ) : (
           <FollowPanel
             model={model}
             session={session}
-            hasBanner={bannerKind !== null}
+            bannerKind={bannerKind}
+            onRequestBackgroundAlerts={requestBackgroundAlerts}
             onStop={exitFollow}
           />
         )}
@@ -96,5 +86,4 @@ export function FollowView({ model, session }: FollowViewProps): ReactNode {
 const styles = StyleSheet.create({
   screen: { flex: 1, justifyContent: 'space-between' },
   header: { gap: SPACING.sm, paddingHorizontal: SPACING.md, pointerEvents: 'box-none' },
-  panel: { flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import { useColors } from '../theme';
 import { type ColorName, RADIUS, SPACING, TOUCH_TARGET } from '../tokens';
+import type { TextVariant } from '../typography';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -23,6 +24,7 @@ export interface PillButtonProps {
   variant?: keyof typeof VARIANT_COLORS;
   /** Uses the minimum touch target height and a smaller label. */
   isCompact?: boolean;
+  labelVariant?: TextVariant;
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
@@ -35,6 +37,7 @@ export function PillButton({
   icon,
   variant = 'primary',
   isCompact = false,
+  labelVariant = isCompact ? 'bodyBold' : 'heading',
   isDisabled = false,
   isBusy = false,
   style,
@@ -58,7 +61,7 @@ export function PillButton({
     >
       {isBusy && <ActivityIndicator aria-hidden size={18} color={colors[content]} />}
       {icon && !isBusy && <Icon name={icon} size={22} color={content} />}
-      <AppText variant={isCompact ? 'bodyBold' : 'heading'} color={content} style={styles.label}>
+      <AppText variant={labelVariant} color={content} style={styles.label}>
         {label}
       </AppText>
     </Touchable>

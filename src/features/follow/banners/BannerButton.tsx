@@ -4,9 +4,14 @@ import { StyleSheet } from 'react-native';
 import { PillButton, type PillButtonProps } from '@ui/components/PillButton';
 import { SPACING } from '@ui/tokens';
 
+import { useIsNarrowWindow } from './useIsNarrowWindow';
+
 /** Shares a banner's row with its siblings in proportion to the length of its label. */
-export function BannerButton(props: Omit<PillButtonProps, 'isCompact' | 'style'>): ReactNode {
-  return <PillButton isCompact style={styles.button} {...props} />;
+export function BannerButton(
+  props: Pick<PillButtonProps, 'label' | 'onPress' | 'variant'>,
+): ReactNode {
+  const labelVariant = useIsNarrowWindow() ? 'captionBold' : 'bodyBold';
+  return <PillButton isCompact labelVariant={labelVariant} style={styles.button} {...props} />;
 }
 
 const styles = StyleSheet.create({

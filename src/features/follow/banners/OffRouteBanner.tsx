@@ -12,6 +12,7 @@ import { RADIUS } from '@ui/tokens';
 
 import { BannerSurface } from './BannerSurface';
 import { MuteControls } from './MuteControls';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface OffRouteBannerProps {
   session: FollowSession;
@@ -22,6 +23,7 @@ export function OffRouteBanner({ session, mapBearingDeg }: OffRouteBannerProps):
   const { crossTrackM, wayBack, mutedUntil } = session;
   const colors = useColors();
   const { units } = useSettings();
+  const directionVariant = useIsNarrowWindow() ? 'caption' : 'bodyMedium';
   const title = `Off route · ${joinMeasurement(formatProximity(crossTrackM, units))}`;
   const direction = wayBack
     ? `The route is to the ${formatCompassDirection(wayBack.bearingDeg)}`
@@ -47,7 +49,7 @@ export function OffRouteBanner({ session, mapBearingDeg }: OffRouteBannerProps):
       <AppText variant="title" color="onAlert">
         {title}
       </AppText>
-      <AppText variant="bodyMedium" color="onAlert">
+      <AppText variant={directionVariant} color="onAlert">
         {direction}
       </AppText>
     </BannerSurface>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MapButton } from '@ui/components/MapButton';
 import { PillButton } from '@ui/components/PillButton';
-import { SPACING, TOUCH_TARGET } from '@ui/tokens';
+import { SPACING } from '@ui/tokens';
 
 import { PositionSheet } from '../position/PositionSheet';
 import type { FollowCamera } from '../useFollowCamera';
@@ -13,39 +13,32 @@ import { CompassButton } from './CompassButton';
 interface MapControlsProps {
   camera: FollowCamera;
   hasPosition: boolean;
-  /** Centered between the compass and the buttons. */
-  children: ReactNode;
 }
 
-/** Fills the visible part of the map, and keeps the expanded panel from covering all of it. */
-export function MapControls({ camera, hasPosition, children }: MapControlsProps): ReactNode {
+/** Fills the visible part of the map. */
+export function MapControls({ camera, hasPosition }: MapControlsProps): ReactNode {
   const [isPositionVisible, setIsPositionVisible] = useState(false);
   const isShortWindow = useIsShortWindow();
   const isCentered = hasPosition && !camera.isPannedAway;
 
   return (
-    <View style={[styles.area, isShortWindow && styles.shortArea]}>
-      <View style={styles.row}>
-        <View style={styles.column}>
-          <CompassButton camera={camera} />
-        </View>
-        <View style={styles.middle}>{children}</View>
-        <View style={styles.column}>
-          <MapButton
-            label="Recenter"
-            icon={isCentered ? 'crosshairs-gps' : 'crosshairs'}
-            isActive={isCentered}
-            isDisabled={!hasPosition}
-            onPress={camera.recenterMap}
-          />
-          <MapButton
-            label="My position"
-            icon="map-marker-radius-outline"
-            onPress={() => setIsPositionVisible(true)}
-          />
-        </View>
+    <View style={styles.area}>
+      <CompassButton camera={camera} />
+      <View style={[styles.buttons, isShortWindow && styles.buttonRow]}>
+        <MapButton
+          label="Recenter"
+          icon={isCentered ? 'crosshairs-gps' : 'crosshairs'}
+          isActive={isCentered}
+          isDisabled={!hasPosition}
+          onPress={camera.recenterMap}
+        />
+        <MapButton
+          label="My position"
+          icon="map-marker-radius-outline"
+          onPress={() => setIsPositionVisible(true)}
+        />
       </View>
-      {camera.isPannedAway && (
+      {camera.isPannedAway && !isShortWindow && (
         <PillButton
           isCompact
           label="Back to me"
@@ -60,16 +53,15 @@ export function MapControls({ camera, hasPosition, children }: MapControlsProps)
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, minHeight: 200, pointerEvents: 'box-none' },
-  shortArea: { minHeight: 0 },
-  row: {
-    flexDirection: 'row',
-    paddingTop: SPACING.md,
-    paddingHorizontal: SPACING.md,
+  area: { flex: 1, padding: SPACING.md, pointerEvents: 'box-none' },
+  buttons: {
+    position: 'absolute',
+    top: SPACING.md,
+    right: SPACING.md,
+    gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  column: { width: TOUCH_TARGET.minimum, gap: SPACING.sm, pointerEvents: 'box-none' },
-  middle: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  buttonRow: { flexDirection: 'row-reverse' },
   // It clears the attribution and the chip above it.
   returnButton: {
     position: 'absolute',

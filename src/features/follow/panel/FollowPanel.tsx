@@ -14,6 +14,7 @@ import { SPACING } from '@ui/tokens';
 
 import { AheadDetails } from '../ahead/AheadDetails';
 import { ClimbSummary } from '../ahead/ClimbSummary';
+import type { BannerKind } from '../banners/bannerKind';
 import { getProgressM } from '../progress';
 import { useCurrentTime } from '../useCurrentTime';
 import { useIsShortWindow } from '@ui/components/useIsShortWindow';
@@ -26,7 +27,8 @@ const CLOCK_INTERVAL_MS = 60_000;
 interface FollowPanelProps {
   model: RouteModel;
   session: FollowSession;
-  hasBanner: boolean;
+  bannerKind: BannerKind | null;
+  onRequestBackgroundAlerts: () => void;
   onStop: () => void;
 }
 
@@ -45,12 +47,18 @@ function CurrentAheadDetails({
 }
 
 /** The bottom panel. Its chevron or a swipe reveals what lies ahead. */
-export function FollowPanel({ model, session, hasBanner, onStop }: FollowPanelProps): ReactNode {
+export function FollowPanel({
+  model,
+  session,
+  bannerKind,
+  onRequestBackgroundAlerts,
+  onStop,
+}: FollowPanelProps): ReactNode {
   const [detailsHeight, setDetailsHeight] = useState(0);
   const { isExpanded, areDetailsVisible, expansion, dragGesture, toggleExpansion } =
     usePanelExpansion(detailsHeight);
   const detailsStyle = useAnimatedStyle(() => ({ height: expansion.get() * detailsHeight }));
-  const isStripHidden = useIsShortWindow() && (hasBanner || isExpanded);
+  const isStripHidden = useIsShortWindow() && (bannerKind !== null || isExpanded);
   const progressM = getProgressM(session);
 
   return (
@@ -58,7 +66,11 @@ export function FollowPanel({ model, session, hasBanner, onStop }: FollowPanelPr
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={styles.dragArea}>
           <View style={styles.statusRow}>
-            <StatusChips session={session} />
+            <StatusChips
+              session={session}
+              isOfferVisible={bannerKind === 'backgroundOffer'}
+              onRequestBackgroundAlerts={onRequestBackgroundAlerts}
+            />
             <IconAction
               label={isExpanded ? 'Hide what lies ahead' : 'Show what lies ahead'}
               icon={isExpanded ? 'chevron-down' : 'chevron-up'}

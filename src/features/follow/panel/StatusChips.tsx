@@ -6,7 +6,15 @@ import { formatProximity, joinMeasurement } from '@core/format/measurements';
 import type { Units } from '@core/settings/settings';
 import { useFollowStore, useSettings } from '@state/storeHooks';
 import { StatusChip, type StatusChipProps } from '@ui/components/StatusChip';
-import { SPACING } from '@ui/tokens';
+import { Touchable } from '@ui/components/Touchable';
+import { RADIUS } from '@ui/tokens';
+
+import { BANNER_MESSAGES } from '../banners/bannerMessages';
+
+const WARNING_LABEL = BANNER_MESSAGES.backgroundOffer.title;
+
+/** Extends a 26 dp chip to a 48 dp touch target. */
+const TARGET_INSET = 11;
 
 function describeSignal({ lastFix, signal }: FollowSession, units: Units): StatusChipProps {
   if (!lastFix) return { icon: 'crosshairs-question', label: 'No position yet' };
@@ -18,17 +26,40 @@ function describeSignal({ lastFix, signal }: FollowSession, units: Units): Statu
   return { icon: 'crosshairs-question', label, tone: 'warning' };
 }
 
-export function StatusChips({ session }: { session: FollowSession }): ReactNode {
+interface StatusChipsProps {
+  session: FollowSession;
+  /** The offer has the same words as the warning chip, which is then left out. */
+  isOfferVisible: boolean;
+  onRequestBackgroundAlerts: () => void;
+}
+
+export function StatusChips({
+  session,
+  isOfferVisible,
+  onRequestBackgroundAlerts,
+}: StatusChipsProps): ReactNode {
   const { units, sound, vibration } = useSettings();
-  const hasBackgroundAlerts = useFollowStore((state) => state.backgroundAlertStatus === 'active');
+  const status = useFollowStore((state) => state.backgroundAlertStatus);
+  const hasWarning = status !== 'active' && status !== 'starting' && !isOfferVisible;
+  // A good accuracy gives way to the warning, so that the chips fit on one line.
+  const hasSignalChip = session.signal !== 'good' || !hasWarning;
 
   return (
     <View style={styles.chips}>
       {session.state === 'onRoute' && (
         <StatusChip icon="check-circle" label="On route" tone="success" />
       )}
-      <StatusChip {...describeSignal(session, units)} />
-      {hasBackgroundAlerts && <StatusChip icon="bell-ring-outline" label="Background alerts" />}
+      {hasSignalChip && <StatusChip {...describeSignal(session, units)} />}
+      {status === 'active' && <StatusChip icon="bell-ring-outline" label="Background alerts" />}
+      {hasWarning && (
+        <Touchable
+          aria-label={WARNING_LABEL}
+          onPress={() => onRequestBackgroundAlerts()}
+          style={styles.warningTarget}
+        >
+          <StatusChip icon="bell-off-outline" label={WARNING_LABEL} tone="warning" />
+        </Touchable>
+      )}
       {!sound && !vibration && (
         <StatusChip icon="volume-off" label="Alerts are silent" tone="warning" />
       )}
@@ -37,5 +68,11 @@ export function StatusChips({ session }: { session: FollowSession }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingVertical: SPACING.sm },
+  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingVertical: TARGET_INSET },
+  warningTarget: {
+    maxWidth: '100%',
+    marginVertical: -TARGET_INSET,
+    paddingVertical: TARGET_INSET,
+    borderRadius: RADIUS.lg,
+  },
 });
