@@ -1,8 +1,20 @@
 import { expect, type Locator } from '@playwright/test';
 
 import { getTileKey } from '@core/tiles/tileRanges';
+import { createGpx } from '@dev/testing/routeBuilders';
 
 import { test } from './support/fixtures';
+
+const ROUTE_FILE = {
+  name: 'route.gpx',
+  mimeType: 'application/gpx+xml',
+  buffer: Buffer.from(
+    createGpx([
+      [0, 0],
+      [800, 800],
+    ]),
+  ),
+};
 
 /** A 256 px tile source is drawn from the tiles of one zoom above the map's. */
 async function readTileZoom(map: Locator) {
@@ -25,7 +37,7 @@ test('acceptance check 5: Follow draws stored tiles at zoom 10–16 with the ser
   tileServer,
 }) => {
   await simulator.updateSettings({ shouldOfferBackgroundAlerts: false });
-  const routeId = await simulator.importSample();
+  const routeId = await simulator.importFile(ROUTE_FILE);
   await simulator.downloadMap();
   await tileServer.close();
   await simulator.setPhone({ isAirplaneMode: true });
@@ -33,7 +45,7 @@ test('acceptance check 5: Follow draws stored tiles at zoom 10–16 with the ser
 
   await simulator.openPath(`/routes/${routeId}`);
   await simulator.startFollowing();
-  await simulator.placeWalker(3000);
+  await simulator.placeWalker(60);
 
   const map = app.locator('[data-testid=map]:visible');
   for (let zoom = 16; zoom >= 10; zoom -= 1) {
@@ -48,7 +60,7 @@ test('a download that the server paused resumes from the missing tiles after a r
   tileServer,
 }) => {
   tileServer.setFaults({ failure: 'tooManyRequests', minZoom: 16 });
-  await simulator.importSample();
+  await simulator.importFile(ROUTE_FILE);
   await simulator.startDownload();
   await app.getByText('The map server is busy').waitFor({ timeout: 120_000 });
   await simulator.returnToRoutes();

@@ -14,6 +14,14 @@ function waitForText(app: FrameLocator, text: string | RegExp) {
   return app.getByText(text).filter({ visible: true }).waitFor({ timeout: 120_000 });
 }
 
+/** From Route Detail, starts zoom 10–14, which leaves the tile server few tiles to render. */
+async function startShortDownload(app: FrameLocator) {
+  await clickButton(app, 'Download map for offline');
+  await clickButton(app, /^Decrease highest zoom/);
+  await clickButton(app, /^Decrease highest zoom/);
+  await clickButton(app, 'Start');
+}
+
 test('Download estimate', { tag: '@main' }, async ({ app, simulator, captureScreen }) => {
   await simulator.importSample();
   await clickButton(app, 'Download map for offline');
@@ -60,9 +68,9 @@ test('Download progress', async ({ app, simulator, tileServer, captureScreen }) 
 });
 
 test('Download outcomes', async ({ app, simulator, tileServer, captureScreen }) => {
-  tileServer.setFaults({ failure: 'blank', minZoom: 16 });
+  tileServer.setFaults({ failure: 'blank', minZoom: 14 });
   await simulator.importSample();
-  await simulator.startDownload();
+  await startShortDownload(app);
   await waitForText(app, 'Download failed');
   await captureScreen('download-failed');
 
@@ -79,7 +87,8 @@ test('Offline Maps empty', async ({ simulator, captureScreen }) => {
 
 test('Offline Maps', { tag: '@main' }, async ({ app, simulator, tileServer, captureScreen }) => {
   await simulator.importSample(NO_ELEVATION_SAMPLE);
-  await simulator.downloadMap();
+  await startShortDownload(app);
+  await waitForText(app, 'Map ready');
   await simulator.returnToRoutes();
 
   tileServer.setFaults({ delayMs: 800 });
@@ -100,19 +109,19 @@ test('Offline Maps with stopped downloads', async ({
   tileServer,
   captureScreen,
 }) => {
-  tileServer.setFaults({ failure: 'blank', minZoom: 15 });
+  tileServer.setFaults({ failure: 'blank', minZoom: 14 });
   await simulator.importSample(NO_ELEVATION_SAMPLE);
-  await simulator.startDownload();
+  await startShortDownload(app);
   await waitForText(app, 'Download failed');
-  await clickButton(app, 'Back');
+  await clickButton(app, 'Close');
   await clickButton(app, 'Delete');
   await app.getByRole('switch', { name: 'Also delete its offline map' }).click();
   await clickButton(app, 'Delete route');
   await waitForText(app, 'No routes yet');
 
-  tileServer.setFaults({ failure: 'serverError', minZoom: 16 });
+  tileServer.setFaults({ failure: 'serverError', minZoom: 14 });
   await simulator.importSample(LOOP_SAMPLE);
-  await simulator.startDownload();
+  await startShortDownload(app);
   await waitForText(app, 'Download paused');
   await simulator.openPath('/offline-maps');
   await captureScreen('offline-maps-paused-failed-route-deleted');

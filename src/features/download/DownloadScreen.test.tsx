@@ -124,7 +124,7 @@ test('Cancel deletes the area after confirmation', async () => {
 test('the download continues after the sheet is closed', async () => {
   const { driver, route } = await startDownload();
 
-  await pressControl('Back');
+  await pressControl('Close');
   await advanceTime(20_000);
 
   expect(driver.getAvailability(route)).toBe('ready');

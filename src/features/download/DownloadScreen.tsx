@@ -51,6 +51,7 @@ function DownloadContent({ route, model }: { route: Route; model: RouteModel }):
             <SelectionActions form={form} />
           )
         }
+        hasCloseButton
         onDismiss={goBack}
         onLayout={({ nativeEvent }) => setSheetHeight(nativeEvent.layout.height)}
         style={styles.sheet}

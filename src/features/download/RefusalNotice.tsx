@@ -46,7 +46,7 @@ export function RefusalNotice({ form }: { form: SelectionForm }): ReactNode {
       const deficitBytes = computeSpaceDeficitBytes(form.estimate.sizeBytes, form.freeBytes);
       return (
         <Notice
-          icon="harddisk-remove"
+          icon="database-alert-outline"
           title="Not enough free space"
           description={`Free up ${joinMeasurement(formatByteSize(deficitBytes))} on this phone, or delete a map in Offline Maps.`}
           actions={createReductionActions(form)}

@@ -10,6 +10,7 @@ import Animated, {
 
 import { SPACING } from '../tokens';
 import { AppText } from './AppText';
+import { IconAction } from './IconAction';
 import { SheetSurface } from './SheetSurface';
 
 const INITIAL_OFFSET = 400;
@@ -21,6 +22,8 @@ export interface DraggableSheetProps extends Pick<ViewProps, 'onLayout' | 'style
   subtitle?: string;
   /** Stays visible below the scrolling children; typically an ActionBar. */
   footer?: ReactNode;
+  /** For a sheet whose footer has no action that dismisses it. The title must be short. */
+  hasCloseButton?: boolean;
   onDismiss: () => void;
 }
 
@@ -29,6 +32,7 @@ export function DraggableSheet({
   title,
   subtitle,
   footer,
+  hasCloseButton = false,
   onDismiss,
   onLayout,
   style,
@@ -60,6 +64,15 @@ export function DraggableSheet({
             )}
           </View>
         </GestureDetector>
+        {hasCloseButton && (
+          <IconAction
+            icon="close"
+            label="Close"
+            color="onSurfaceVariant"
+            onPress={onDismiss}
+            style={styles.closeButton}
+          />
+        )}
         <ScrollView alwaysBounceVertical={false}>{children}</ScrollView>
         {footer}
       </SheetSurface>
@@ -69,6 +82,7 @@ export function DraggableSheet({
 
 const styles = StyleSheet.create({
   container: { maxHeight: '90%' },
+  closeButton: { position: 'absolute', top: SPACING.md, right: SPACING.xs },
   // The negative margin extends the drag area over the handle.
   header: {
     marginTop: -SPACING.md,

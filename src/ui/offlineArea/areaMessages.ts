@@ -39,12 +39,12 @@ export const STOP_NOTICES: Record<StopReason, NoticeProps | null> = {
     description: 'If the Wi-Fi has a login page, sign in or switch to mobile data. Then resume.',
   },
   insufficientSpace: {
-    icon: 'harddisk-remove',
+    icon: 'database-alert-outline',
     title: 'Not enough free space',
     description: 'Delete a map or free up space on this phone, then resume.',
   },
   storageFailed: {
-    icon: 'harddisk-remove',
+    icon: 'database-alert-outline',
     title: 'A tile could not be saved',
     description: 'This phone may be full. Free up some space, then resume.',
   },
