@@ -40,6 +40,11 @@ async function waitForStillFrame(app: FrameLocator) {
   await expect(app.locator('[data-testid=map]:not([data-idle=true]):visible')).toHaveCount(0);
 }
 
+/** A phone has no hover state. A pointer that is held down stays where it is. */
+async function clearHover(page: Page, app: FrameLocator) {
+  if ((await app.locator(':active').count()) === 0) await page.mouse.move(0, 0);
+}
+
 /** Renames the newest route, if there is one, and resolves to its previous name. */
 function renameNewestRoute(page: Page, name: string) {
   return page.evaluate(async (nextName) => {
@@ -72,6 +77,7 @@ export const test = appTest.extend<{ captureScreen: CaptureScreen }>({
     }
 
     await provide(async (name, { skipTileWait = false } = {}) => {
+      await clearHover(page, app);
       const hasMap = (await app.locator('[data-testid=map]:visible').count()) > 0;
       if (hasMap && !skipTileWait) await waitForTiles(tileServer);
       await writeScreenshot(`${name}-light`);

@@ -43,12 +43,17 @@ test('Import preview', { tag: '@main' }, async ({ app, simulator, captureScreen 
 });
 
 test('Import reading', async ({ page, app, simulator, captureScreen }) => {
-  const gpx = createGpx(densifyOffsets(OUTBOUND_CORNERS, 0.012));
-  await simulator.pickFile(createPickedFile('long-recording.gpx', gpx));
-  await expect(app.getByRole('progressbar')).toHaveAttribute('aria-valuenow', /^[1-9]/);
+  await simulator.openPath('/import');
+  await expect(app.getByText('Choose a GPX file')).toBeVisible();
+  await captureScreen('import-no-file');
 
-  // The import yields through timers, so a paused clock holds it at its current progress.
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+  // A browser finishes a real file before it can be captured, so the state is set directly.
+  await page.evaluate(() =>
+    window.simulator.appStores.importStore.setState({
+      session: { status: 'reading', fileName: 'long-recording.gpx', progress: 0.4 },
+    }),
+  );
+  await expect(app.getByRole('progressbar')).toBeVisible();
   await captureScreen('import-reading');
 });
 

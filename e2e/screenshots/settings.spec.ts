@@ -20,11 +20,11 @@ test('Settings with background alerts blocked', async ({ app, simulator, capture
   await captureScreen('settings-background-alerts-blocked');
 });
 
-test('Privacy and licenses', async ({ page, app, captureScreen }) => {
+test('Privacy and licenses', async ({ app, captureScreen }) => {
   await app.getByText('Privacy and licences').click();
   await expect(app.getByRole('heading', { name: 'Privacy and licences' })).toBeVisible();
   await captureScreen('settings-privacy');
 
-  await page.mouse.wheel(0, 10_000);
+  await app.getByText('MIT Licence').last().scrollIntoViewIfNeeded();
   await captureScreen('settings-licenses');
 });

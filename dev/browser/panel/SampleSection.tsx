@@ -14,10 +14,10 @@ export function SampleSection({ onOpen }: { onOpen: () => void }): ReactNode {
 
   return (
     <Section icon="map-marker-path" title="Sample routes" status="Open with Handrail">
-      {SAMPLE_ROUTES.map(({ fileName, title }) => (
+      {SAMPLE_ROUTES.map(({ fileName, title, description }) => (
         <button key={fileName} className="sample" onClick={() => openSample(fileName)}>
           <strong>{title}</strong>
-          <small>{fileName}</small>
+          <small>{description}</small>
           <HostIcon name="tray-arrow-down" />
         </button>
       ))}

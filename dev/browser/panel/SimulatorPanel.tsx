@@ -1,5 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
+import { useFollowStore } from '@state/storeHooks';
+
 import { EventSection } from './EventSection';
 import { PhoneSection } from './PhoneSection';
 import { SampleSection } from './SampleSection';
@@ -11,9 +13,10 @@ import { HostIcon } from '../HostIcon';
 /** `isExpanded` matters only in a narrow window; in a wide one the panel is always shown. */
 export function SimulatorPanel(): ReactNode {
   const [isExpanded, setExpanded] = useState(false);
+  const isFollowing = useFollowStore((state) => state.routeId !== null);
 
   return (
-    <div className="panel" data-expanded={isExpanded}>
+    <div className="panel" data-expanded={isExpanded} data-following={isFollowing}>
       <button
         className="panel-handle"
         aria-label="Simulator"
@@ -35,12 +38,12 @@ export function SimulatorPanel(): ReactNode {
         <div className="panel-column">
           <SampleSection onOpen={() => setExpanded(false)} />
           <WalkSection />
-          <SensorSection />
+          <EventSection />
         </div>
         <div className="panel-column">
+          <SensorSection />
           <PhoneSection />
           <TileServerSection />
-          <EventSection />
         </div>
       </div>
     </div>

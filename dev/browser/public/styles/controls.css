@@ -33,7 +33,7 @@ fieldset {
     scale: 0.97;
   }
 
-  &.primary {
+  &.primary:enabled {
     background: var(--accent);
     color: var(--on-accent);
   }
@@ -44,7 +44,7 @@ fieldset {
   align-items: center;
   justify-content: space-between;
   gap: 8px;
-  min-height: 40px;
+  min-height: var(--field-height, 40px);
   white-space: nowrap;
 
   select,

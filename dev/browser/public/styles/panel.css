@@ -109,7 +109,7 @@
 }
 
 .events {
-  flex: 1 1 96px;
+  flex: 1 1 84px;
   overflow-y: auto;
   scrollbar-width: thin;
   contain: size;
@@ -136,6 +136,8 @@
   }
 
   .panel-content {
+    --field-height: clamp(35px, 4.5dvh, 42px);
+
     grid-template-columns: 1fr 1fr;
   }
 }
@@ -164,7 +166,7 @@
 
   .panel-content {
     display: none;
-    max-height: 56dvh;
+    max-height: max(260px, 44dvh);
     padding: 16px 12px;
     border-radius: 20px 20px 0 0;
     background: var(--page);
@@ -172,6 +174,21 @@
 
     h1 {
       font-size: 20px;
+    }
+  }
+
+  /* During Follow the walk's controls come first, and the position stays in view. */
+  .panel[data-following='true'] {
+    .panel-content {
+      max-height: 280px;
+
+      > header {
+        display: none;
+      }
+    }
+
+    section:has(.sample) {
+      order: 1;
     }
   }
 

@@ -19,6 +19,10 @@
   border: 0;
 }
 
+#phone:has(.lock-screen) iframe {
+  opacity: 0;
+}
+
 @media (width < 480px) {
   #phone {
     width: 100vw;
