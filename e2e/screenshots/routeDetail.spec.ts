@@ -15,12 +15,13 @@ test('Route Detail', { tag: '@main' }, async ({ app, simulator, captureScreen })
   await captureScreen('detail-climb-selected');
 });
 
-test('Route Detail chart and direction', async ({ app, simulator, captureScreen }) => {
+test('Route Detail chart and direction', async ({ page, app, simulator, captureScreen }) => {
   await simulator.importSample();
   await app.getByLabel('Elevation chart').click({ position: { x: 150, y: 100 } });
   await captureScreen('detail-chart-touched');
 
   await app.getByRole('switch', { name: 'Walk in reverse' }).click();
+  await page.mouse.wheel(0, -1000);
   await captureScreen('detail-reversed');
 });
 

@@ -5,7 +5,7 @@ import { AppDialog } from '@ui/components/AppDialog';
 const NO_MAP_TEXTS = {
   title: 'Download the map first?',
   description:
-    'No map is loaded while you follow a route. Without one you still see the route and your position, and you are still warned if you stray.',
+    'Maps don’t download while you follow a route. Without one you still see the route and your position, and you are still warned if you stray.',
 };
 
 const PARTIAL_MAP_TEXTS = {

@@ -34,7 +34,7 @@ export function RouteDetail({ route, model, onOpenDialog }: RouteDetailProps): R
   const items = useMemo(() => listRouteItems(model), [model]);
   const selection = useRouteSelection(model);
   const { mapHeight, scrollOffset, listProps, handleOverviewLayout, scrollToOverview } =
-    useDetailScroll();
+    useDetailScroll(selection.selectedItem !== null);
 
   const { selectItem, selectedItem } = selection;
   const showItem = useCallback(

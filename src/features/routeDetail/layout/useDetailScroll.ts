@@ -29,7 +29,8 @@ interface DetailScroll {
   scrollToOverview: () => void;
 }
 
-export function useDetailScroll(): DetailScroll {
+/** While `hasSelection`, the overview is kept in view when its height changes. */
+export function useDetailScroll(hasSelection: boolean): DetailScroll {
   const mapHeight = Math.round(useSafeAreaFrame().height * MAP_HEIGHT_RATIO);
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlatList<RouteItem>>(null);
@@ -55,6 +56,7 @@ export function useDetailScroll(): DetailScroll {
     },
     handleOverviewLayout(event) {
       overviewHeightRef.current = event.nativeEvent.layout.height;
+      if (hasSelection) scrollToOverview();
     },
     scrollToOverview,
   };

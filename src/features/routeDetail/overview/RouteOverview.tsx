@@ -3,11 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { RouteModel } from '@core/route/routeModel';
 import type { Route } from '@core/route/types';
-import { selectMapAvailability } from '@state/offlineMaps/selectors';
-import { useOfflineMapStore, useSettings } from '@state/storeHooks';
+import { useSettings } from '@state/storeHooks';
 import { ElevationChart } from '@ui/chart/ElevationChart';
-import { AppText } from '@ui/components/AppText';
-import { MapAvailabilityChip } from '@ui/components/MapAvailabilityChip';
+import { useIsShortWindow } from '@ui/components/useIsShortWindow';
 import { SPACING } from '@ui/tokens';
 
 import type { RouteItem } from '../routeItems';
@@ -29,16 +27,12 @@ interface RouteOverviewProps {
 /** The name, the figures of the route or of the selected item, and the chart. */
 export function RouteOverview({ route, model, items, selection }: RouteOverviewProps): ReactNode {
   const { units } = useSettings();
-  const availability = useOfflineMapStore((state) => selectMapAvailability(state, route.id));
   const { selectedItem, cursorDistanceM, selectItem, moveCursor } = selection;
+  // On a short screen, the map needs the title's room to show the selected item.
+  const isTitleHidden = useIsShortWindow() && selectedItem !== null;
   return (
     <View style={styles.overview}>
-      <View style={styles.titleRow}>
-        <AppText role="heading" variant="title" style={styles.title}>
-          {route.name}
-        </AppText>
-        <MapAvailabilityChip availability={availability} />
-      </View>
+      {!isTitleHidden && <RouteTitle route={route} />}
       <View style={styles.figures}>
         {selectedItem ? (
           <SelectedItemCard item={selectedItem} items={items} model={model} onSelect={selectItem} />
@@ -64,7 +58,5 @@ export function RouteOverview({ route, model, items, selection }: RouteOverviewP
 
 const styles = StyleSheet.create({
   overview: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
-  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  title: { flex: 1, fontSize: 20, lineHeight: 26 },
   figures: { minHeight: FIGURES_HEIGHT },
 });
