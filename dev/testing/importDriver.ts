@@ -1,6 +1,6 @@
+import { pressControl } from './renderApp';
 import { createFakeDocument } from '../fakes/fakeDocumentSource';
 import type { FakeServices } from '../fakes/fakeServices';
-import { pressControl } from './renderApp';
 
 /** From the Routes screen, opens the file picker and chooses `hike.gpx` with `content`. */
 export async function pickGpxFile(fakes: FakeServices, content: string): Promise<void> {

@@ -1,11 +1,11 @@
 import { EntityDecoder } from '@nodable/entities';
 import { XMLParser } from 'fast-xml-parser';
 
+import { MalformedXmlError } from './tagScanner';
+import type { GpxTrack } from './types';
 import type { LatLon } from '../geo/types';
 import { normalizeRouteName } from '../route/routeName';
 import type { Waypoint } from '../route/types';
-import { MalformedXmlError } from './tagScanner';
-import type { GpxTrack } from './types';
 
 /** Below the Dead Sea and above Everest: values outside are placeholders, such as 9999. */
 const MIN_ELEVATION_M = -500;

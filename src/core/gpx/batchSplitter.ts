@@ -21,7 +21,7 @@ const INCLUDED_CHILD_NAMES: Partial<Record<string, string[]>> = {
 const MAX_DEPTH = 100;
 
 /** Content beyond this length is left out of a batch. Only an enormous name reaches it. */
-const MAX_BATCH_LENGTH = 32 * 1024;
+const MAX_BATCH_LENGTH = 16 * 1024;
 
 interface OpenElement {
   name: string;

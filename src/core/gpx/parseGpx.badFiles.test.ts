@@ -13,7 +13,7 @@ const VALID_XML = createGpxXml(TRACK_XML);
 const LONG_TEXT = 'x'.repeat(5_000_000);
 
 test.each([
-  ['an empty file', 'malformed', ''],
+  ['an empty file', 'empty', ''],
   ['plain text', 'malformed', 'Meet at the car park at nine.'],
   ['another root element', 'malformed', `<kml>${TRACK_XML}</kml>`],
   ['two concatenated documents', 'malformed', VALID_XML + VALID_XML],

@@ -67,6 +67,13 @@ describe('names', () => {
     expect(tracks[0].name).toBe(expectedName);
   });
 
+  test('decodes a declared multi-byte encoding', () => {
+    const gpxXml = createGpxXml(createTrackXml('\x95\x78\x8e\x6d\x8e\x52', TWO_POINTS_XML));
+    const bytes = Buffer.from(`<?xml version="1.0" encoding="Shift_JIS"?>${gpxXml}`, 'latin1');
+
+    expect(parseValidGpx(bytes, 1).tracks[0].name).toBe('富士山');
+  });
+
   test('reads the root name of GPX 1.0', () => {
     expect(parseValidGpx(createGpxXml('<name>Old format</name>', ROUTE_XML)).name).toBe(
       'Old format',

@@ -1,4 +1,4 @@
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { TextDecoder } from '@exodus/bytes/encoding.js';
 import sniffEncoding from 'html-encoding-sniffer';
 
 import type { Result } from '../result';
@@ -19,6 +19,7 @@ export function* parseGpx(
   bytes: Uint8Array,
   batchLength = DEFAULT_BATCH_LENGTH,
 ): Task<Result<GpxFile, GpxErrorCode>> {
+  if (bytes.length === 0) return { ok: false, code: 'empty' };
   const content = createGpxContent();
   const splitter = createBatchSplitter(batchLength, (batch) => readBatch(batch, content));
   const scanner = createTagScanner(splitter);

@@ -27,6 +27,7 @@ export interface GpxFile {
 }
 
 export type GpxErrorCode =
+  | 'empty'
   | 'malformed'
   | 'truncated'
   | 'noPoints'

@@ -8,7 +8,7 @@ const WINDOW_RADIUS = 2;
 const MAX_SMOOTHED_STEP_M = 500;
 
 /** Parallel columns for the points that have an elevation. */
-export interface ElevationSamples {
+interface ElevationSamples {
   distancesM: Float64Array;
   elevationsM: Float64Array;
 }

@@ -3,7 +3,7 @@ import { computeSmoothedElevationM, extractElevationSamples } from './elevationS
 import type { Route, RoutePoints } from './types';
 
 /** A running change counts only once it exceeds this, which filters out sensor noise. */
-export const ELEVATION_NOISE_THRESHOLD_M = 3;
+const ELEVATION_NOISE_THRESHOLD_M = 3;
 
 type ElevationStatistics = Pick<
   Route,

@@ -5,12 +5,7 @@ import {
   createTrackXml,
   TWO_POINTS_XML,
 } from '@dev/testing/gpxMarkup';
-import {
-  createGpx,
-  createRouteRecord,
-  densifyOffsets,
-  type Offset,
-} from '@dev/testing/routeBuilders';
+import { createGpx, createRouteRecord, densifyOffsets } from '@dev/testing/routeBuilders';
 import { importGpxText } from '@dev/testing/seedRoute';
 
 import { findDuplicateRoute } from './routeDraft';

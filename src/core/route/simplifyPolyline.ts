@@ -26,9 +26,11 @@ export function simplifyPolyline(
   lastIndex = polyline.lat.length - 1,
 ): number[] {
   const keptIndices = [firstIndex];
+  // Reused, because Hermes overwrites an array element much faster than it adds one.
+  const window: PlanarPolyline = { x: [], y: [] };
   for (let startIndex = firstIndex; startIndex < lastIndex; startIndex += WINDOW_SEGMENT_COUNT) {
     const endIndex = Math.min(startIndex + WINDOW_SEGMENT_COUNT, lastIndex);
-    const window = projectWindow(polyline, startIndex, endIndex);
+    projectWindow(polyline, startIndex, endIndex, window);
     for (const offset of runDouglasPeucker(window, toleranceM)) {
       keptIndices.push(startIndex + offset);
     }
@@ -36,14 +38,17 @@ export function simplifyPolyline(
   return keptIndices;
 }
 
+/** Replaces the content of `output`. */
 function projectWindow(
   { lat, lon }: Polyline,
   firstIndex: number,
   lastIndex: number,
-): PlanarPolyline {
+  output: PlanarPolyline,
+): void {
+  const { x, y } = output;
   const pointCount = lastIndex - firstIndex + 1;
-  const x = new Array<number>(pointCount);
-  const y = new Array<number>(pointCount);
+  x.length = pointCount;
+  y.length = pointCount;
   let scaleLat = 90;
   for (let offset = 0; offset < pointCount; offset++) {
     const pointLat = lat[firstIndex + offset];
@@ -56,7 +61,6 @@ function projectWindow(
   for (let offset = 0; offset < pointCount; offset++) {
     x[offset] = wrapAngleDeg(lon[firstIndex + offset] - firstLon) * metersPerLonDegree;
   }
-  return { x, y };
 }
 
 /** Returns the ascending indices to keep, except 0. An explicit stack replaces the recursion. */

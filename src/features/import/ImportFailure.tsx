@@ -11,6 +11,7 @@ import { FileNameLabel } from './FileNameLabel';
 import { IMPORT_ERROR_MESSAGES } from './importErrorMessages';
 
 const ERROR_ICONS: Record<ImportErrorCode, IconName> = {
+  empty: 'file-alert-outline',
   malformed: 'file-alert-outline',
   truncated: 'file-alert-outline',
   noPoints: 'map-marker-off-outline',

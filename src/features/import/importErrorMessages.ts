@@ -10,6 +10,10 @@ const INVALID_FILE_TITLE = 'This file is not a valid GPX.';
 const NO_POINTS_TITLE = 'No track points found.';
 
 export const IMPORT_ERROR_MESSAGES: Record<ImportErrorCode, ImportErrorMessage> = {
+  empty: {
+    title: INVALID_FILE_TITLE,
+    explanation: 'It is empty. Download it again, or ask for a new copy.',
+  },
   malformed: {
     title: INVALID_FILE_TITLE,
     explanation:
