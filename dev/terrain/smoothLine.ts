@@ -21,7 +21,7 @@ export function interpolatePoint(start: Point, end: Point, fraction: number): Po
 }
 
 function getDisplacementCells(x: number, y: number): number {
-  return 0.2 * getNoise(x / 5, y / 5) + 0.05 * getNoise(x / 1.6, y / 1.6);
+  return 0.2 * getNoise(x / 5, y / 5) + 0.07 * getNoise(x / 1.8, y / 1.8);
 }
 
 function subdivideLine(points: Point[]): Point[] {

@@ -2,11 +2,13 @@ import { writeFileSync } from 'node:fs';
 
 import { computeDrainage } from './drainage';
 import { generateElevation } from './erosion';
-import { addFootpaths, addRoads, createBuildings, listLandmarkPoints } from './infrastructure';
-import { createLandmarks } from './landmarks';
+import { addFootpaths, addRoads } from './connections';
+import { createLandmarks, listLandmarkPoints } from './landmarks';
 import { createPathNetwork } from './pathNetwork';
 import { SAMPLE_PLANS } from './samplePlans';
 import { createSampleTrack } from './sampleTracks';
+import { createCostFunction } from './stepCost';
+import { addLanes, createBuildings } from './villages';
 import { floodLakes, traceShores, traceWatercourses } from './water';
 import { writeTerrain } from '../terrainFiles';
 
@@ -18,8 +20,12 @@ const landmarks = createLandmarks(elevation, lakes, drainage);
 
 console.log('Routing roads');
 const villages = listLandmarkPoints(landmarks, 'village');
-const network = createPathNetwork(elevation, lakes.waterMask, drainage);
-addRoads(network, villages, elevation, lakes.waterMask);
+const network = createPathNetwork(
+  elevation,
+  createCostFunction(elevation, lakes.waterMask, drainage),
+);
+addRoads(network, villages, elevation);
+addLanes(network, villages, elevation, lakes.waterMask);
 
 console.log('Routing samples and footpaths');
 const sampleTracks = SAMPLE_PLANS.map((plan) =>
@@ -27,14 +33,10 @@ const sampleTracks = SAMPLE_PLANS.map((plan) =>
 );
 addFootpaths(network, listLandmarkPoints(landmarks, 'village', 'peak', 'hut'));
 
+const lines = [
+  ...traceWatercourses(elevation, drainage),
+  ...traceShores(lakes.waterMask),
+  ...network.lines,
+];
+writeTerrain({ elevation, landmarks, lines: [...lines, ...createBuildings(lines, villages)] });
 writeFileSync('dev/samples/sampleTracks.json', JSON.stringify(sampleTracks));
-writeTerrain({
-  elevation,
-  landmarks,
-  lines: [
-    ...traceWatercourses(elevation, drainage),
-    ...traceShores(lakes.waterMask),
-    ...network.lines,
-    ...createBuildings(network.lines, villages),
-  ],
-});

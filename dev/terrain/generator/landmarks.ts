@@ -70,7 +70,7 @@ function findVillageSites(waterMask: Grid, { catchmentsKm2 }: Drainage): Point[]
   );
 }
 
-/** Returns the highest cell of the strip of land around the tarn at `center`. */
+/** Returns the cell of median height in the strip of land around the tarn at `center`. */
 function findHutSite(elevation: Grid, waterMask: Grid, center: Point): Point {
   const shoreIndices: number[] = [];
   visitDisk(waterMask, center, 10, (index) => {
@@ -79,7 +79,7 @@ function findHutSite(elevation: Grid, waterMask: Grid, center: Point): Point {
     if (isNearWater(2.1) && !isNearWater(1.5)) shoreIndices.push(index);
   });
   shoreIndices.sort((first, second) => elevation.values[second] - elevation.values[first]);
-  return getCellPoint(elevation, shoreIndices[0]);
+  return getCellPoint(elevation, shoreIndices[Math.floor(shoreIndices.length / 2)]);
 }
 
 /** Names are unique until every stem has had every one of `endings`; later points are dropped. */
@@ -101,4 +101,8 @@ function assignMinZooms(namedPoints: NamedPoint[]): Landmark[] {
     const scale = (LABEL_SPACING_TILES * SHEET_SIZE_CELLS) / clearanceCells;
     return { ...namedPoint, minZoom: SHEET_TILE.z + Math.max(Math.ceil(Math.log2(scale)), 1) };
   });
+}
+
+export function listLandmarkPoints(landmarks: Landmark[], ...kinds: Landmark['kind'][]): Point[] {
+  return landmarks.filter(({ kind }) => kinds.includes(kind)).map(({ point }) => point);
 }

@@ -46,16 +46,16 @@ function findLandmarkPoint(landmarks: Landmark[], name: string): Point {
   return landmark.point;
 }
 
-/** A leg back to the previous stop retraces the way out. */
+/** A leg between two stops that are already joined retraces that path; any other avoids it. */
 function connectStops(network: PathNetwork, stopPoints: Point[]): Point[] {
   const legsByEndpoints = new Map<string, Point[]>();
   return stopPoints.slice(1).flatMap((end, index) => {
     const start = stopPoints[index];
     const leg =
       legsByEndpoints.get([end, start].join())?.toReversed() ??
-      smoothLine(network.addPath('footpath', start, end));
+      network.addPath('footpath', start, end, [...legsByEndpoints.values()].flat());
     legsByEndpoints.set([start, end].join(), leg);
-    return leg;
+    return smoothLine(leg);
   });
 }
 

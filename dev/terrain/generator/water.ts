@@ -13,11 +13,13 @@ const LAKE_LEVEL_M = OUTLET_ELEVATION_M + 50;
 const TARN_BASIN_RADIUS_CELLS = 15;
 const TARN_SPACING_CELLS = 85;
 
+export const MIN_BROOK_CATCHMENT_KM2 = 0.3;
+
 /** Smallest catchment of each kind of watercourse, largest first. */
 const WATERCOURSE_CLASSES = [
   { kind: 'river', minCatchmentKm2: 30 },
   { kind: 'stream', minCatchmentKm2: 3 },
-  { kind: 'brook', minCatchmentKm2: 0.3 },
+  { kind: 'brook', minCatchmentKm2: MIN_BROOK_CATCHMENT_KM2 },
 ] as const;
 
 export interface Lakes {

@@ -1,12 +1,11 @@
 import { RADIANS_PER_DEGREE } from '@core/geo/angles';
 
 import { CONTOURS_PER_INDEX_LINE, getContourIntervalM } from './relief';
-import { sampleSurfacePoint } from './surface';
 import { convertPointToPixel, scatterPoints, type Viewport } from './viewport';
 import { TILE_SIZE_PX } from '../../tileServer/tileRenderer';
 import type { Landmark } from '../features';
-import { type Grid, type Point, samplePoint } from '../grid';
-import { CELL_SIZE_M, computeDistanceCells, unwrapPoint } from '../sheet';
+import { type Grid, type Point, samplePoint, sampleSquare } from '../grid';
+import { computeDistanceCells, unwrapPoint } from '../sheet';
 import type { Terrain } from '../terrainFiles';
 
 const MIN_CONTOUR_LABEL_ZOOM = 13;
@@ -31,7 +30,7 @@ export function drawLandmarks({ elevation, landmarks }: Terrain, viewport: Viewp
 function drawLandmark({ kind, name, point }: Landmark, elevation: Grid): string {
   switch (kind) {
     case 'village':
-      return drawText(name, INK_COLOR, 'y="-9" font-size="12.5"');
+      return drawText(name, INK_COLOR, 'y="-18" font-size="12.5"');
     case 'lake':
       return drawText(name, '#1F6399', 'y="3" font-size="10" font-style="italic"');
     case 'hut':
@@ -50,16 +49,17 @@ export function drawContourLabels({ elevation, landmarks }: Terrain, viewport: V
   if (zoom < MIN_CONTOUR_LABEL_ZOOM) return '';
   const intervalM = CONTOURS_PER_INDEX_LINE * getContourIntervalM(zoom);
 
-  const labels = scatterPoints(viewport, 128).map((start) => {
+  const labels = scatterPoints(viewport, 128, 0.35).map((start) => {
     const levelM = intervalM * Math.round(samplePoint(elevation, start) / intervalM);
     const anchor = projectOntoContour(elevation, start, levelM);
     const measureDistancePx = (point: Point): number =>
       computeDistanceCells(anchor, point) / cellsPerPixel;
-    const { elevationM, slopeX, slopeY } = sampleSurfacePoint(elevation, anchor, 8 * cellsPerPixel);
-    const isOnContour = Math.abs(elevationM - levelM) < 1 && measureDistancePx(start) < 40;
+    const elevationM = samplePoint(elevation, anchor);
+    const isOnContour = Math.abs(elevationM - levelM) < 1 && measureDistancePx(start) < 26;
     if (!isOnContour || landmarks.some(({ point }) => measureDistancePx(point) < 56)) return '';
 
-    const angleDeg = Math.atan(-slopeX / slopeY) / RADIANS_PER_DEGREE;
+    const [riseXM, riseYM] = computeGradient(elevation, anchor, 8 * cellsPerPixel);
+    const angleDeg = Math.atan(-riseXM / riseYM) / RADIANS_PER_DEGREE;
     const transform = `translate(${convertPointToPixel(viewport, anchor).join(' ')}) rotate(${angleDeg})`;
     return drawText(String(levelM), '#85531F', `transform="${transform}" y="3" font-size="8.5"`);
   });
@@ -70,16 +70,24 @@ export function drawContourLabels({ elevation, landmarks }: Terrain, viewport: V
 function projectOntoContour(elevation: Grid, start: Point, levelM: number): Point {
   let point = start;
   for (let iteration = 0; iteration < 4; iteration += 1) {
-    const { elevationM, slope, slopeX, slopeY } = sampleSurfacePoint(elevation, point, 0.1);
-    const stepCells = (levelM - elevationM) / (Math.max(slope, 0.05) ** 2 * CELL_SIZE_M);
-    point = [point[0] + slopeX * stepCells, point[1] + slopeY * stepCells];
+    const [riseXM, riseYM] = computeGradient(elevation, point, 0.1);
+    const factor =
+      (levelM - samplePoint(elevation, point)) / Math.max(riseXM ** 2 + riseYM ** 2, 1);
+    point = [point[0] + riseXM * factor, point[1] + riseYM * factor];
   }
   return point;
+}
+
+/** Returns the rise in meters for each cell toward the east and the south. */
+function computeGradient(elevation: Grid, [x, y]: Point, stepCells: number): number[] {
+  const samplesM = sampleSquare(elevation, [x - stepCells, y - stepCells], stepCells, 3);
+  const [, northM, , westM, , eastM, , southM] = samplesM;
+  return [(eastM - westM) / (2 * stepCells), (southM - northM) / (2 * stepCells)];
 }
 
 /** Draws `text` centered, over a pale halo. */
 function drawText(text: string, color: string, attributes: string): string {
   return `<text ${attributes} font-family="DejaVu Sans, Verdana, sans-serif" text-anchor="middle"
-    fill="${color}" stroke="#FBFAF0" stroke-opacity="0.7" stroke-width="2.4"
+    fill="${color}" stroke="#FBFAF0" stroke-opacity="0.75" stroke-width="2.6"
     stroke-linejoin="round" paint-order="stroke">${text}</text>`;
 }

@@ -36,6 +36,7 @@ export function convertPointToPixel({ origin, cellsPerPixel }: Viewport, [x, y]:
 export function scatterPoints(
   { zoom, origin, cellsPerPixel }: Viewport,
   spacingPx: number,
+  jitterFraction: number,
 ): Point[] {
   const spacingCells = spacingPx * cellsPerPixel;
   const wrapMask = SHEET_SIZE_CELLS / spacingCells - 1;
@@ -43,8 +44,11 @@ export function scatterPoints(
   return Array.from({ length: squareCount ** 2 }, (_, index) => {
     const column = origin[0] / spacingCells - 1 + (index % squareCount);
     const row = origin[1] / spacingCells - 1 + Math.floor(index / squareCount);
-    const getJitter = (seed: number): number =>
-      0.1 + 0.8 * hashCoordinates(column & wrapMask, row & wrapMask, seed);
-    return [(column + getJitter(zoom)) * spacingCells, (row + getJitter(-zoom)) * spacingCells];
+    const jitterX = hashCoordinates(column & wrapMask, row & wrapMask, zoom);
+    const jitterY = hashCoordinates(column & wrapMask, row & wrapMask, -zoom);
+    return [
+      (column + jitterFraction * jitterX) * spacingCells,
+      (row + jitterFraction * jitterY) * spacingCells,
+    ];
   });
 }
