@@ -85,7 +85,7 @@ const plugins: ExpoConfig['plugins'] = [
   // Mods run in reverse order, so this one runs after those whose additions it removes.
   './plugins/withoutUnusedCapabilities.ts',
   './plugins/withBackupExclusion.ts',
-  'expo-router',
+  ['expo-router', { sitemap: false }],
   '@maplibre/maplibre-react-native',
   // Without scene support, a build made with Xcode 27 crashes at launch.
   ['expo-build-properties', { ios: { enableSceneSupport: true } }],
