@@ -5,7 +5,7 @@ import { SAMPLE_ROUTES } from '@dev/samples/sampleRoutes';
 import { test } from './capture';
 import type { SimulatorDriver } from '../support/simulatorDriver';
 
-const [LOOP_SAMPLE, OUT_AND_BACK_SAMPLE, NO_ELEVATION_SAMPLE] = SAMPLE_ROUTES;
+const [LOOP_SAMPLE, , NO_ELEVATION_SAMPLE] = SAMPLE_ROUTES;
 const WALKED_DISTANCE_M = 3400;
 const GPS_TIMEOUT_MS = 31_000;
 
@@ -20,10 +20,17 @@ async function startFollow(simulator: SimulatorDriver, sample = LOOP_SAMPLE) {
   await simulator.startFollowing();
 }
 
+// Most of these tests download a map first.
+test.describe.configure({ timeout: 600_000 });
+
 test.beforeEach(({ simulator }) => simulator.updateSettings({ backgroundAlerts: true }));
 
 test('Follow', { tag: '@main' }, async ({ app, simulator, captureScreen }) => {
+  await simulator.updateSettings({ backgroundAlerts: false });
   await startFollow(simulator);
+  await captureScreen('follow-background-offer');
+
+  await pressButton(app, 'Turn on');
   await simulator.placeWalker(WALKED_DISTANCE_M);
   await captureScreen('follow-on-route');
 
@@ -88,20 +95,14 @@ test('Follow direction and arrival', async ({ app, simulator, captureScreen }) =
   await captureScreen('follow-arrived');
 });
 
-test('Follow background alerts', { tag: '@main' }, async ({ app, simulator, captureScreen }) => {
-  await simulator.updateSettings({ backgroundAlerts: false });
+test('Follow without elevation or notifications', async ({ app, simulator, captureScreen }) => {
   await simulator.setPhone({ notificationAccess: 'denied' });
-  await startFollow(simulator, OUT_AND_BACK_SAMPLE);
-  await captureScreen('follow-background-offer');
-
-  await pressButton(app, 'Turn on');
-  await captureScreen('follow-notifications-denied');
-});
-
-test('Follow without elevation', async ({ simulator, captureScreen }) => {
   await startFollow(simulator, NO_ELEVATION_SAMPLE);
   await simulator.placeWalker(WALKED_DISTANCE_M);
   await captureScreen('follow-no-elevation');
+
+  await pressButton(app, 'No alerts with screen off');
+  await captureScreen('follow-notifications-denied');
 });
 
 test('Follow without a map', async ({ simulator, captureScreen }) => {

@@ -76,7 +76,7 @@ export const DARK_COLORS: Colors = {
   gradeMedium: '#8A6A2F',
   gradeHigh: '#B45F2E',
   contour: '#2B333B',
-  missingTile: '#2A2E33',
+  missingTile: '#3E4246',
   shadow: '#00000070',
   backdrop: '#000000A8',
 };

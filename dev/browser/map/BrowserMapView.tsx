@@ -5,8 +5,8 @@ import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import type { FileStore } from '@services/fileStore';
 import type { MapView, MapViewProps } from '@services/mapView';
 
-import { createMapRenderer, type MapRenderer } from './mapRenderer';
 import { configureMapLibre } from './mapLibreSetup';
+import { createMapRenderer, type MapRenderer } from './mapRenderer';
 
 function BrowserMapView(props: MapViewProps): ReactElement {
   const containerRef = useRef<HTMLDivElement>(null);

@@ -40,7 +40,9 @@ function watchGestures(map: MapLibreMap, getProps: () => MapViewProps): void {
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
   map.on('move', ({ originalEvent }) => {
-    if (!originalEvent || isGestureActive) return;
+    // A single notch of the wheel has no `originalEvent`.
+    const isGesture = originalEvent !== undefined || map.scrollZoom.isZooming();
+    if (!isGesture || isGestureActive) return;
     isGestureActive = true;
     getProps().onGestureStart(readViewport(map));
   });

@@ -1,4 +1,4 @@
-import type { Map as MapLibreMap } from 'maplibre-gl';
+import type { Map as MapLibreMap, MapSourceDataEvent } from 'maplibre-gl';
 
 import { normalizeBearingDeg } from '@core/geo/angles';
 
@@ -24,7 +24,7 @@ export function publishMapState(map: MapLibreMap): void {
     dataset.zoom = map.getZoom().toFixed(2);
     dataset.bearing = normalizeBearingDeg(map.getBearing()).toFixed(0);
   });
-  map.on('sourcedata', ({ sourceId, coord }) => {
+  map.on('sourcedata', ({ sourceId, coord }: Partial<MapSourceDataEvent>) => {
     if (sourceId !== TILE_SOURCE_ID || !coord) return;
     loadedTileZooms.add(coord.canonical.z);
     dataset.loadedTileZooms = [...loadedTileZooms].join(' ');

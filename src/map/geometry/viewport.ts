@@ -19,6 +19,9 @@ const MAX_FIT_ZOOM = 15;
 /** Room in dp for the markers on the edge of a fitted route. */
 const FIT_MARGIN = 32;
 
+/** Additional room in dp at the bottom, for the attribution. */
+const FOOTER_MARGIN = 12;
+
 export interface MapSize {
   width: number;
   height: number;
@@ -71,14 +74,15 @@ export function fitViewport(bbox: BoundingBox, size: MapSize, padding: MapPaddin
   const [minX, minY] = projectPosition({ lat: maxLat, lon: minLon }, 0);
   const [maxX, maxY] = projectPosition({ lat: minLat, lon: maxLon }, 0);
   const uncoveredWidth = size.width - 2 * (padding.horizontal ?? 0);
-  const uncoveredHeight = size.height - padding.top - padding.bottom;
+  const bottom = padding.bottom + FOOTER_MARGIN;
+  const uncoveredHeight = size.height - padding.top - bottom;
   const scale = Math.min(
     Math.max(uncoveredWidth - 2 * FIT_MARGIN, FIT_MARGIN) / (maxX - minX),
     Math.max(uncoveredHeight - 2 * FIT_MARGIN, FIT_MARGIN) / (maxY - minY),
   );
   const center = unprojectPosition((minX + maxX) / 2, (minY + maxY) / 2, 0);
   const zoom = clamp(Math.log2(scale), MIN_MAP_ZOOM, MAX_FIT_ZOOM);
-  return applyPadding({ center, zoom, bearingDeg: 0 }, padding);
+  return applyPadding({ center, zoom, bearingDeg: 0 }, { ...padding, bottom });
 }
 
 /** Returns the area that a north-up `viewport` shows, at most one world wide. */

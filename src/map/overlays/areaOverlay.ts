@@ -2,9 +2,9 @@ import type { BoundingBox } from '@core/geo/types';
 import type { MapOverlay } from '@services/mapView';
 import type { Colors } from '@ui/tokens';
 
+import { createLineLayer, filterByKind } from './layers';
 import { computeBoxUnion } from '../geometry/boxUnion';
 import { createBoxRing, createFeature, serializeFeatures } from '../geometry/geoJson';
-import { createLineLayer, filterByKind } from './layers';
 
 /** Keeps the thin bands of a zoomed-out corridor, which would leave stripes in the mask. */
 const AREA_TOLERANCE = 0.001;

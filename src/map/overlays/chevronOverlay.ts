@@ -5,10 +5,10 @@ import type { RouteModel } from '@core/route/routeModel';
 import { interpolatePosition } from '@core/route/routePoints';
 import type { MapOverlay } from '@services/mapView';
 
+import { createRotatedIconLayer, ICON_PIXEL_RATIO, scaleByZoom } from './layers';
 import { declutterMarkers } from '../geometry/declutter';
 import { createPointFeature, serializeFeatures } from '../geometry/geoJson';
 import { computeMetersPerDp } from '../geometry/viewport';
-import { createRotatedIconLayer } from './layers';
 
 /** Distance in dp along the route from one chevron to the next. */
 const CHEVRON_SPACING = 72;
@@ -83,6 +83,11 @@ export function createChevronOverlay(
   return {
     id: 'chevrons',
     geoJson: serializeFeatures(features),
-    layers: [createRotatedIconLayer('chevrons', isDark ? 'chevronDark' : 'chevronLight')],
+    layers: [
+      createRotatedIconLayer('chevrons', {
+        'icon-image': isDark ? 'chevronDark' : 'chevronLight',
+        'icon-size': scaleByZoom(1 / ICON_PIXEL_RATIO),
+      }),
+    ],
   };
 }

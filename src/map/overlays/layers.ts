@@ -13,9 +13,9 @@ export const LINE_WIDTHS = { casing: 10, route: 6 };
 /** Pixels per dp of the icons in assets/map. */
 export const ICON_PIXEL_RATIO = 3;
 
-/** Thins a line when zoomed out, where the bends of a long route would merge. */
-function scaleWidthByZoom(width: number): ExpressionSpecification {
-  return ['interpolate', ['linear'], ['zoom'], 7, width * 0.65, 14, width];
+/** Reduces `size` when zoomed out, where the bends of a wide line would merge. */
+export function scaleByZoom(size: number): ExpressionSpecification {
+  return ['interpolate', ['linear'], ['zoom'], 7, size * 0.65, 14, size];
 }
 
 export function createLineLayer(
@@ -28,7 +28,7 @@ export function createLineLayer(
     id,
     type: 'line',
     layout: { 'line-cap': 'round', 'line-join': 'round' },
-    paint: { 'line-color': color, 'line-width': scaleWidthByZoom(width), ...paint },
+    paint: { 'line-color': color, 'line-width': scaleByZoom(width), ...paint },
   };
 }
 
@@ -72,13 +72,13 @@ export function createIconLayer(
   };
 }
 
-/** Draws `imageName` with its top toward the `bearingDeg` property of each feature. */
+/** Draws an icon with its top toward the `bearingDeg` property of each feature. */
 export function createRotatedIconLayer(
   id: string,
-  imageName: string,
+  layout: SymbolLayerSpecification['layout'],
 ): Omit<SymbolLayerSpecification, 'source'> {
   return createIconLayer(id, {
-    'icon-image': imageName,
+    ...layout,
     'icon-rotate': ['get', 'bearingDeg'],
     'icon-rotation-alignment': 'map',
   });

@@ -3,8 +3,8 @@ import { getPosition, interpolatePosition } from '@core/route/routePoints';
 import type { MapOverlay } from '@services/mapView';
 import type { Colors } from '@ui/tokens';
 
-import { createPointFeature, serializeFeatures } from '../geometry/geoJson';
 import { createCircleLayer, createIconLayer } from './layers';
+import { createPointFeature, serializeFeatures } from '../geometry/geoJson';
 
 export function createEndpointOverlay({ points, isLoop }: RouteModel): MapOverlay {
   const start = createPointFeature(getPosition(points, 0), { image: 'start' });

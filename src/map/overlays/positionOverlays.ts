@@ -3,6 +3,7 @@ import type { LatLon } from '@core/geo/types';
 import type { MapOverlay } from '@services/mapView';
 import type { Colors } from '@ui/tokens';
 
+import { createCircleLayer, createLineLayer, createRotatedIconLayer, filterByKind } from './layers';
 import {
   convertToCoordinates,
   createFeature,
@@ -10,7 +11,6 @@ import {
   createPointFeature,
   serializeFeatures,
 } from '../geometry/geoJson';
-import { createCircleLayer, createLineLayer, createRotatedIconLayer, filterByKind } from './layers';
 
 const ACCURACY_VERTEX_COUNT = 32;
 
@@ -54,7 +54,9 @@ export function createPositionOverlay(position: HikerPosition | null, colors: Co
         { id: 'accuracy', type: 'fill', paint: { 'fill-color': color, 'fill-opacity': 0.18 } },
         createLineLayer('accuracyOutline', color, 1, { 'line-opacity': 0.6 }),
       ]),
-      ...filterByKind('cone', [createRotatedIconLayer('headingCone', 'headingCone')]),
+      ...filterByKind('cone', [
+        createRotatedIconLayer('headingCone', { 'icon-image': 'headingCone' }),
+      ]),
       ...filterByKind('dot', [
         {
           id: 'positionShadow',

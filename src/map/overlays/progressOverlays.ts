@@ -7,10 +7,10 @@ import { findFloorIndex } from '@core/math';
 import type { MapOverlay } from '@services/mapView';
 import type { Colors } from '@ui/tokens';
 
+import { createLineLayer, LINE_WIDTHS } from './layers';
 import { createLineFeatures, serializeFeatures } from '../geometry/geoJson';
 import { sliceTrack } from '../geometry/routeLines';
 import type { RouteLine } from '../geometry/thinning';
-import { createLineLayer, LINE_WIDTHS } from './layers';
 
 const SEGMENTS_PER_CHUNK = 48;
 

@@ -1,10 +1,10 @@
 import type { MapOverlay } from '@services/mapView';
 import type { Colors } from '@ui/tokens';
 
+import { createLineLayer, filterByKind, LINE_WIDTHS } from './layers';
 import { createLineFeatures, serializeFeatures } from '../geometry/geoJson';
 import { listGapLines, sliceTrack } from '../geometry/routeLines';
 import type { RouteLine } from '../geometry/thinning';
-import { createLineLayer, filterByKind, LINE_WIDTHS } from './layers';
 
 export interface RouteRange {
   startDistanceM: number;

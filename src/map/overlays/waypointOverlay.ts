@@ -2,9 +2,9 @@ import type { RouteWaypoint } from '@core/route/waypoints';
 import type { MapOverlay } from '@services/mapView';
 import type { Colors } from '@ui/tokens';
 
+import { createCircleLayer, createIconLayer, filterByKind } from './layers';
 import { declutterMarkers } from '../geometry/declutter';
 import { createPointFeature, serializeFeatures } from '../geometry/geoJson';
-import { createCircleLayer, createIconLayer, filterByKind } from './layers';
 
 /** Advance width of the digit images, in their pixels. */
 const DIGIT_ADVANCE_PX = 21;

@@ -25,7 +25,7 @@ export const BANNER_MESSAGES = {
     icon: 'swap-horizontal',
     tone: 'neutral',
     title: 'Walking the other way?',
-    description: 'Reverse the route to see the distance and climbs in your direction.',
+    description: 'Reverse the route to see what lies ahead of you.',
   },
   arrived: {
     icon: 'flag-checkered',
@@ -37,7 +37,7 @@ export const BANNER_MESSAGES = {
     icon: 'bell-ring-outline',
     tone: 'warning',
     title: 'No alerts with screen off',
-    description: 'Background alerts warn you by notification with the phone in your pocket.',
+    description: 'Turn on background alerts to get a notification in your pocket.',
   },
   backgroundBlocked: {
     icon: 'bell-off-outline',

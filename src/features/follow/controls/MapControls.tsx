@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { MapButton } from '@ui/components/MapButton';
 import { PillButton } from '@ui/components/PillButton';
+import { useIsShortWindow } from '@ui/components/useIsShortWindow';
 import { SPACING } from '@ui/tokens';
 
 import { PositionSheet } from '../position/PositionSheet';
 import type { FollowCamera } from '../useFollowCamera';
-import { useIsShortWindow } from '@ui/components/useIsShortWindow';
 import { CompassButton } from './CompassButton';
 
 interface MapControlsProps {

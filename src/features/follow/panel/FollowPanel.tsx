@@ -10,6 +10,7 @@ import { IconAction } from '@ui/components/IconAction';
 import { PillButton } from '@ui/components/PillButton';
 import { SheetSurface } from '@ui/components/SheetSurface';
 import { useBottomPadding } from '@ui/components/useBottomPadding';
+import { useIsShortWindow } from '@ui/components/useIsShortWindow';
 import { SPACING } from '@ui/tokens';
 
 import { AheadDetails } from '../ahead/AheadDetails';
@@ -17,7 +18,6 @@ import { ClimbSummary } from '../ahead/ClimbSummary';
 import type { BannerKind } from '../banners/bannerKind';
 import { getProgressM } from '../progress';
 import { useCurrentTime } from '../useCurrentTime';
-import { useIsShortWindow } from '@ui/components/useIsShortWindow';
 import { StatusChips } from './StatusChips';
 import { usePanelExpansion } from './usePanelExpansion';
 

@@ -46,7 +46,7 @@ export function StatusChips({
 
   return (
     <View style={styles.chips}>
-      {session.state === 'onRoute' && (
+      {session.state === 'onRoute' && !session.isNearGap && (
         <StatusChip icon="check-circle" label="On route" tone="success" />
       )}
       {hasSignalChip && <StatusChip {...describeSignal(session, units)} />}
