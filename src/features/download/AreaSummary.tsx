@@ -34,8 +34,8 @@ const STATUS_NOTICES: Record<OfflineArea['status'], NoticeProps> = {
   downloading: {
     icon: 'information-outline',
     tone: 'neutral',
-    title: 'Keep Handrail open',
-    description: 'You can leave this screen: the download carries on.',
+    title: 'Keep Handrail open and the screen on',
+    description: 'You can close this sheet and use the rest of the app while the map downloads.',
   },
   paused: PAUSED_NOTICE,
   failed: PAUSED_NOTICE,

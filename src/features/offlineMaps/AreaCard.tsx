@@ -25,7 +25,12 @@ function formatAreaFigures(area: OfflineArea): string {
 
 export const AreaCard = memo(function AreaCard({ area }: { area: OfflineArea }): ReactNode {
   const timeLeftMs = useOfflineMapStore((state) => selectTimeLeftMs(state, area));
-  const hasRoute = useRouteStore(({ routes }) => routes.some(({ id }) => id === area.routeId));
+  const isRouteDeleted = useRouteStore(
+    ({ status, routes, unreadableIds }) =>
+      status === 'ready' &&
+      !unreadableIds.includes(area.routeId) &&
+      routes.every(({ id }) => id !== area.routeId),
+  );
   const isUnfinished = area.status !== 'complete';
   const stopNotice = area.stopReason && STOP_NOTICES[area.stopReason];
 
@@ -47,7 +52,7 @@ export const AreaCard = memo(function AreaCard({ area }: { area: OfflineArea }):
             The saved map keeps working while its tiles are replaced.
           </AppText>
         )}
-        {!hasRoute && (
+        {isRouteDeleted && (
           <AppText variant="caption" color="onSurfaceVariant">
             Its route was deleted. The map still works for any route in this area.
           </AppText>
