@@ -12,6 +12,7 @@ import type { RouteItem } from '../routeItems';
 import type { RouteSelection } from '../useRouteSelection';
 import { EmptyChart } from './EmptyChart';
 import { RouteStats } from './RouteStats';
+import { RouteTitle } from './RouteTitle';
 import { SelectedItemCard } from './SelectedItemCard';
 
 /** Shared by the route's and the selected item's figures, so that the chart does not move. */
