@@ -1,3 +1,6 @@
+/** Cells along each axis that contribute to one interpolated value. */
+const KERNEL_SIZE = 4;
+
 /** A position in grid cells, with y pointing south. */
 export type Point = [x: number, y: number];
 
@@ -43,54 +46,61 @@ export function sampleSquare(
   step: number,
   count: number,
 ): Float32Array {
-  const firstColumn = Math.floor(left) - 1;
-  const rowValues = new Float64Array(Math.ceil(count * step) + 4);
-  const columnKernels = Array.from({ length: count }, (_, column) =>
-    createKernel(left - firstColumn + column * step),
-  );
+  const columns = createKernels(left, step, count);
+  const rows = createKernels(top, step, count);
+  const firstColumn = columns.starts[0];
+  const rowValues = new Float64Array(columns.starts[count - 1] + KERNEL_SIZE - firstColumn);
   const samples = new Float32Array(count * count);
   for (let row = 0; row < count; row += 1) {
-    const { start, weights } = createKernel(top + row * step);
-    for (let index = 0; index < rowValues.length; index += 1) {
-      const x = firstColumn + index;
-      rowValues[index] =
-        weights[0] * getCellValue(grid, x, start) +
-        weights[1] * getCellValue(grid, x, start + 1) +
-        weights[2] * getCellValue(grid, x, start + 2) +
-        weights[3] * getCellValue(grid, x, start + 3);
+    rowValues.fill(0);
+    for (let tap = 0; tap < KERNEL_SIZE; tap += 1) {
+      const weight = rows.weights[KERNEL_SIZE * row + tap];
+      for (let index = 0; index < rowValues.length; index += 1) {
+        rowValues[index] +=
+          weight * getCellValue(grid, firstColumn + index, rows.starts[row] + tap);
+      }
     }
-    for (let column = 0; column < count; column += 1) {
-      samples[row * count + column] = applyKernel(columnKernels[column], rowValues);
-    }
+    interpolateRow(rowValues, columns, samples.subarray(row * count));
   }
   return samples;
 }
 
-/** B-spline weights of the four cells from `start`. */
-interface Kernel {
-  start: number;
+/** For each sample along one axis, the first cell that it reads and `KERNEL_SIZE` weights. */
+interface Kernels {
+  starts: Int32Array;
   weights: number[];
 }
 
-function createKernel(position: number): Kernel {
-  const fraction = position - Math.floor(position);
-  const remainder = 1 - fraction;
-  return {
-    start: Math.floor(position) - 1,
-    weights: [
-      remainder ** 3 / 6,
-      fraction ** 3 / 2 - fraction ** 2 + 2 / 3,
-      remainder ** 3 / 2 - remainder ** 2 + 2 / 3,
-      fraction ** 3 / 6,
-    ],
-  };
+function createKernels(firstPosition: number, step: number, count: number): Kernels {
+  const starts = new Int32Array(count);
+  const weights: number[] = [];
+  for (let index = 0; index < count; index += 1) {
+    const position = firstPosition + index * step;
+    const fraction = position - Math.floor(position);
+    const remainder = 1 - fraction;
+    starts[index] = Math.floor(position) - 1;
+    weights.push(
+      (remainder * remainder * remainder) / 6,
+      fraction * fraction * (fraction / 2 - 1) + 2 / 3,
+      remainder * remainder * (remainder / 2 - 1) + 2 / 3,
+      (fraction * fraction * fraction) / 6,
+    );
+  }
+  return { starts, weights };
 }
 
-function applyKernel({ start, weights }: Kernel, values: Float64Array): number {
-  return (
-    weights[0] * values[start] +
-    weights[1] * values[start + 1] +
-    weights[2] * values[start + 2] +
-    weights[3] * values[start + 3]
-  );
+function interpolateRow(
+  values: Float64Array,
+  { starts, weights }: Kernels,
+  output: Float32Array,
+): void {
+  for (let index = 0; index < starts.length; index += 1) {
+    const start = starts[index] - starts[0];
+    const offset = KERNEL_SIZE * index;
+    output[index] =
+      weights[offset] * values[start] +
+      weights[offset + 1] * values[start + 1] +
+      weights[offset + 2] * values[start + 2] +
+      weights[offset + 3] * values[start + 3];
+  }
 }

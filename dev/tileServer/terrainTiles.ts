@@ -43,6 +43,6 @@ function renderViewport(viewport: Viewport): Promise<Uint8Array> {
   })
     .composite([{ input: Buffer.from(overlay) }])
     .removeAlpha()
-    .png()
+    .png({ compressionLevel: 3 })
     .toBuffer();
 }

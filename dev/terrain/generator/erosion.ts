@@ -7,7 +7,6 @@ import {
   getCellPoint,
   type Grid,
   getCellValue,
-  type Point,
   samplePoint,
   sampleSquare,
 } from '../grid';
@@ -30,6 +29,7 @@ export function generateElevation(): Grid {
     const resampledHardness = resampleGrid(hardness, size);
     for (let iteration = 0; iteration < ITERATIONS_PER_SIZE; iteration += 1) {
       erodeSurface(elevation, resampledHardness);
+      // Resampling at the same size blurs, which lets streams leave their beds.
       if (iteration % 3 === 0) elevation = resampleGrid(elevation, size);
     }
   }

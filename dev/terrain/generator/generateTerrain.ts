@@ -1,8 +1,8 @@
 import { writeFileSync } from 'node:fs';
 
+import { addFootpaths, addRoads } from './connections';
 import { computeDrainage } from './drainage';
 import { generateElevation } from './erosion';
-import { addFootpaths, addRoads } from './connections';
 import { createLandmarks, listLandmarkPoints } from './landmarks';
 import { createPathNetwork } from './pathNetwork';
 import { SAMPLE_PLANS } from './samplePlans';

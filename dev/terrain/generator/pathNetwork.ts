@@ -9,7 +9,9 @@ import { computeDistanceCells } from '../sheet';
 /** Makes a new path join an existing one rather than run beside it. */
 const REUSE_COST_FACTOR = 0.6;
 
+/** Applies within `AVOIDANCE_RADIUS_CELLS` of an avoided point. */
 const AVOIDANCE_COST_FACTOR = 8;
+const AVOIDANCE_RADIUS_CELLS = 3;
 
 interface PathRequest {
   kind: PathKind;
@@ -30,7 +32,7 @@ interface SearchNode {
 export interface PathNetwork {
   /** Every stretch of every path, once. */
   lines: MapLine[];
-  /** Adds the cheapest path from `start` to `end` to `lines`, and returns its points. */
+  /** Adds a low-cost path from `start` to `end` to `lines`, and returns its points. */
   addPath: (kind: PathKind, start: Point, end: Point, avoidedPoints?: Point[]) => Point[];
 }
 
@@ -75,7 +77,7 @@ export function createPathNetwork(grid: Grid, computeStepCost: CostFunction): Pa
   function addPath(kind: PathKind, start: Point, end: Point, avoidedPoints: Point[] = []): Point[] {
     const avoidedCells = new Set<number>();
     for (const point of avoidedPoints)
-      visitDisk(grid, point, 3, (index) => avoidedCells.add(index));
+      visitDisk(grid, point, AVOIDANCE_RADIUS_CELLS, (index) => avoidedCells.add(index));
     const points = findPath(
       { kind, start, end, avoidedCells },
       1.3 * computeDistanceCells(start, end) + 10,
@@ -104,9 +106,4 @@ export function createPathNetwork(grid: Grid, computeStepCost: CostFunction): Pa
 
 function listPathPoints({ parent, point }: SearchNode): Point[] {
   return parent ? [...listPathPoints(parent), point] : [point];
-}
-
-/** Returns 0 for no turn, 1 for a right angle and 2 for a reversal. */
-function measureTurn(first: Step, second: Step): number {
-  return 1 - (first.x * second.x + first.y * second.y) / (first.length * second.length);
 }

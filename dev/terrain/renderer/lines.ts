@@ -31,7 +31,7 @@ const LINE_STYLES: LineStyle[] = [
   { kind: 'river', minZoom: 14, widthPx: 2.3, growth: 1.42, color: '#ABD6EE' },
   {
     kind: 'footpath',
-    minZoom: 13,
+    minZoom: 12,
     widthPx: 1.25,
     growth: 1.25,
     color: '#4B4138',

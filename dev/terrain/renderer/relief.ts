@@ -19,7 +19,7 @@ const CHANNEL_STEP = 5;
 const MIN_CONTOUR_ZOOM = 11;
 
 /** From `MIN_CONTOUR_ZOOM`, one for each zoom; the last holds for all deeper ones. */
-const CONTOUR_INTERVALS_M = [200, 100, 50, 20, 20, 10];
+const CONTOUR_INTERVALS_M = [100, 50, 40, 20, 20, 10];
 
 /** Every fifth contour is an index line: heavier, and labeled. */
 export const CONTOURS_PER_INDEX_LINE = 5;
@@ -30,62 +30,76 @@ export function getContourIntervalM(zoom: number): number {
 
 /** Returns the RGB pixels of the land cover, the contour lines and the shaded relief. */
 export function renderRelief(surface: Surface, { zoom, cellsPerPixel }: Viewport): Uint8Array {
-  const { elevationsM, slopes, woodScores, rockScores } = surface;
-  const metersPerPixel = cellsPerPixel * CELL_SIZE_M;
-  const intervalM = getContourIntervalM(zoom);
-  const pixels = new Uint8Array(3 * TILE_SIZE_PX ** 2);
-  let offset = 0;
-  for (let row = 0; row < TILE_SIZE_PX; row += 1) {
-    const endIndex = getSurfaceIndex(TILE_SIZE_PX, row);
-    for (let index = getSurfaceIndex(0, row); index < endIndex; index += 1) {
-      const pastureOpacity = (elevationsM[index] - 1300) / 500;
-      const rockOpacity = 0.5 + 2 * rockScores[index];
-      // A wood score changes by about 0.25 across a cell, so this edge is about a pixel wide.
-      const woodOpacity = 0.5 + woodScores[index] / (0.25 * cellsPerPixel);
-      const contourOpacity =
-        zoom < MIN_CONTOUR_ZOOM
-          ? 0
-          : computeContourOpacity(elevationsM[index], slopes[index] * metersPerPixel, intervalM);
-      const illumination = computeIllumination(surface, index, cellsPerPixel);
-      for (let channel = 0; channel < 3; channel += 1) {
-        let value = blendChannel(VALLEY_COLOR[channel], PASTURE_COLOR[channel], pastureOpacity);
-        value = blendChannel(value, ROCK_COLOR[channel], rockOpacity);
-        value = blendChannel(value, WOOD_COLOR[channel], woodOpacity);
-        value = blendChannel(value, CONTOUR_COLOR[channel], contourOpacity);
-        value = blendChannel(value, SUNLIGHT_COLOR[channel], 0.9 * illumination);
-        value = blendChannel(value, SHADOW_COLOR[channel], -0.55 * illumination);
-        pixels[offset++] = Math.floor(value / CHANNEL_STEP + 0.5) * CHANNEL_STEP;
-      }
-    }
-  }
-  return pixels;
+  const colors = new Float32Array(3 * surface.elevationsM.length);
+  paintLandCover(colors, surface, cellsPerPixel);
+  if (zoom >= MIN_CONTOUR_ZOOM)
+    paintContours(colors, surface, cellsPerPixel * CELL_SIZE_M, getContourIntervalM(zoom));
+  paintShading(colors, surface, cellsPerPixel);
+  return extractTilePixels(colors);
 }
 
-function blendChannel(base: number, overlay: number, opacity: number): number {
-  if (opacity <= 0) return base;
-  return opacity >= 1 ? overlay : base + (overlay - base) * opacity;
+function blendColor(colors: Float32Array, index: number, overlay: number[], opacity: number): void {
+  if (opacity <= 0) return;
+  const weight = opacity < 1 ? opacity : 1;
+  const offset = 3 * index;
+  colors[offset] += (overlay[0] - colors[offset]) * weight;
+  colors[offset + 1] += (overlay[1] - colors[offset + 1]) * weight;
+  colors[offset + 2] += (overlay[2] - colors[offset + 2]) * weight;
+}
+
+function paintLandCover(colors: Float32Array, surface: Surface, cellsPerPixel: number): void {
+  const { elevationsM, rockScores, woodScores } = surface;
+  // A wood score changes by about 0.25 across a cell, so this makes the edge about a pixel wide.
+  const edgeSharpness = 1 / (0.25 * cellsPerPixel);
+  for (let index = 0; index < elevationsM.length; index += 1) {
+    blendColor(colors, index, VALLEY_COLOR, 1);
+    blendColor(colors, index, PASTURE_COLOR, (elevationsM[index] - 1300) / 500);
+    blendColor(colors, index, ROCK_COLOR, 0.5 + 2 * rockScores[index]);
+    blendColor(colors, index, WOOD_COLOR, 0.5 + edgeSharpness * woodScores[index]);
+  }
 }
 
 /** Antialiases by the distance to the nearest contour: the height difference over the slope. */
-function computeContourOpacity(
-  elevationM: number,
-  risePerPixelM: number,
+function paintContours(
+  colors: Float32Array,
+  { elevationsM, slopes }: Surface,
+  metersPerPixel: number,
   intervalM: number,
-): number {
-  if (risePerPixelM === 0) return 0;
-  const contourNumber = Math.round(elevationM / intervalM);
-  const distancePx = Math.abs(elevationM - contourNumber * intervalM) / risePerPixelM;
-  const isIndexLine = contourNumber % CONTOURS_PER_INDEX_LINE === 0;
-  return isIndexLine ? 0.6 * (1.1 - distancePx) : 0.36 * (1 - distancePx);
+): void {
+  for (let index = 0; index < elevationsM.length; index += 1) {
+    if (slopes[index] === 0) continue;
+    const contourNumber = Math.round(elevationsM[index] / intervalM);
+    const differenceM = Math.abs(elevationsM[index] - contourNumber * intervalM);
+    const distancePx = differenceM / (slopes[index] * metersPerPixel);
+    const isIndexLine = contourNumber % CONTOURS_PER_INDEX_LINE === 0;
+    const opacity = isIndexLine ? 0.6 * (1.1 - distancePx) : 0.36 * (1 - distancePx);
+    blendColor(colors, index, CONTOUR_COLOR, opacity);
+  }
 }
 
-/** Returns the light from the north-west, relative to level ground: negative in shade. */
-function computeIllumination(
-  { slopesX, slopesY, slopes }: Surface,
-  index: number,
-  cellsPerPixel: number,
-): number {
+/** Lights the surface from the north-west, and leaves level ground unchanged. */
+function paintShading(colors: Float32Array, surface: Surface, cellsPerPixel: number): void {
+  const { slopesX, slopesY, slopes } = surface;
   // Coarse samples flatten the slopes, so low zooms exaggerate them.
-  const tilt = (1 + 0.15 * cellsPerPixel) * (0.7 * slopesX[index] + 0.6 * slopesY[index]);
-  return (1 + tilt) / Math.sqrt(1 + slopes[index] * slopes[index]) - 1;
+  const exaggeration = 1 + 0.15 * cellsPerPixel;
+  for (let index = 0; index < slopes.length; index += 1) {
+    const tilt = exaggeration * (0.7 * slopesX[index] + 0.6 * slopesY[index]);
+    const illumination = (1 + tilt) / Math.sqrt(1 + slopes[index] * slopes[index]) - 1;
+    blendColor(colors, index, SUNLIGHT_COLOR, 0.9 * illumination);
+    blendColor(colors, index, SHADOW_COLOR, -0.55 * illumination);
+  }
+}
+
+/** Drops the margin of the surface, and rounds to `CHANNEL_STEP`. */
+function extractTilePixels(colors: Float32Array): Uint8Array {
+  const rowLength = 3 * TILE_SIZE_PX;
+  const pixels = new Uint8Array(rowLength * TILE_SIZE_PX);
+  for (let row = 0; row < TILE_SIZE_PX; row += 1) {
+    const rowStart = 3 * getSurfaceIndex(0, row);
+    for (let offset = 0; offset < rowLength; offset += 1) {
+      const stepCount = Math.floor(colors[rowStart + offset] / CHANNEL_STEP + 0.5);
+      pixels[row * rowLength + offset] = stepCount * CHANNEL_STEP;
+    }
+  }
+  return pixels;
 }
