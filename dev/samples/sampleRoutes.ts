@@ -1,7 +1,7 @@
 import type { SampleTrack } from './sampleTrack';
 import sampleTracks from './sampleTracks.json';
 
-export interface SampleRoute {
+interface SampleRoute {
   fileName: string;
   /** The track's name in the file. */
   title: string;
