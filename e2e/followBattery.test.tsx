@@ -15,6 +15,9 @@ const FIXES_PER_HOUR = 720;
 /** An hour at 3.6 km/h, with an excursion of 150 m from the route. */
 const WALK_OFFSETS = densifyOffsets(parsePath('0,0 0,1500 150,1500 0,1500 0,3300'), 5);
 
+// The foreground hour renders the whole screen 720 times.
+jest.setTimeout(180_000);
+
 const { AppProviders } = appProviders;
 
 async function emitSaverFix({ locationSource }: FakeServices, offset: Offset) {

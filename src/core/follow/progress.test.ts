@@ -32,6 +32,16 @@ describe('arrival', () => {
     expect(driver.session.hasArrived).toBe(true);
   });
 
+  test('happens on a loop that was mostly walked without GPS', () => {
+    const driver = createSessionDriver({ path: LOOP_PATH });
+    driver.walkPath('0,0 0,500 100,500');
+    driver.advanceClock(3_600_000);
+
+    driver.walkPath('10,0');
+
+    expect(driver.session.hasArrived).toBe(true);
+  });
+
   test('pauses alerts for the walk on to the car', () => {
     const driver = createSessionDriver();
 

@@ -8,6 +8,9 @@ import { getTotalDistanceM, interpolatePosition } from '../route/routePoints';
 /** A larger change of `distanceAlongM` in one fix is a jump: a shortcut, an outage or another pass. */
 const MAX_CONTINUOUS_ADVANCE_M = 60;
 
+/** A jump from the first leg of a loop to its last is a step backward if they are this close. */
+const MAX_LOOP_WRAP_M = 500;
+
 const REVERSE_OFFER_SHOW_M = 150;
 const REVERSE_OFFER_HIDE_M = 100;
 
@@ -67,8 +70,8 @@ function measureJumpM(
   endAlongM: number,
 ): number {
   const deltaM = endAlongM - startAlongM;
-  // From the start of a loop to its last leg is a step backward.
-  const isAcrossStart = isLoop && Math.abs(deltaM) > getTotalDistanceM(points) / 2;
+  const wrappedDeltaM = getTotalDistanceM(points) - Math.abs(deltaM);
+  const isAcrossStart = isLoop && wrappedDeltaM <= MAX_LOOP_WRAP_M;
   const direction = isAcrossStart ? -Math.sign(deltaM) : Math.sign(deltaM);
   const start = interpolatePosition(points, startAlongM);
   return direction * computeDistanceM(start, interpolatePosition(points, endAlongM));
