@@ -3,8 +3,8 @@ import assert from 'node:assert/strict';
 import { cp, symlink } from 'node:fs/promises';
 import path from 'node:path';
 
-import { OFFLINE_ENVIRONMENT, runExpoCli } from '../cli/expoCli';
 import { runChecks, runInTemporaryDirectory } from './checkRunner';
+import { OFFLINE_ENVIRONMENT, runExpoCli } from '../cli/expoCli';
 import { createAndroidChecks } from './native/androidChecks';
 import { createIosChecks } from './native/iosChecks';
 

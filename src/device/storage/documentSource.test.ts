@@ -86,6 +86,16 @@ describe('openDocument', () => {
     expect((await documentSource.openDocument(uri)).fileName).toBe('Ridge walk.gpx');
   });
 
+  test('passes the escapes and the query of a content URI to the provider unchanged', async () => {
+    const uri = 'content://com.example.Mail/me@example.com/%23thread%3A7%2F0.1?type=text%2Fxml';
+    createFile(uri);
+    const readBytes = jest.spyOn(File.prototype, 'bytes');
+
+    await (await documentSource.openDocument(uri)).readBytes();
+
+    expect(readBytes.mock.contexts).toMatchObject([{ uri }]);
+  });
+
   test('rejects a URI whose file is gone', async () => {
     await expect(documentSource.openDocument(`${CONTENT_URI}0`)).rejects.toThrow('No readable');
   });
