@@ -15,7 +15,12 @@ function ScreenStack(): ReactNode {
   useNotificationNavigation();
   return (
     <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      screenOptions={{
+        headerShown: false,
+        // On by default from iOS 26, where a drag on the chart or the map would pop the screen.
+        fullScreenGestureEnabled: false,
+        contentStyle: { backgroundColor: colors.background },
+      }}
     >
       <Stack.Screen name="index" />
       {/* A pan that starts at the edge of the map must not end Follow. */}
