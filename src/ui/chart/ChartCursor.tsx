@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '../theme';
 import { RADIUS } from '../tokens';
 
-const DOT_SIZE = 14;
+const LINE_WIDTH = 1.5;
+const RING_SIZE = 14;
 
 interface ChartCursorProps {
   x: number;
@@ -16,26 +17,26 @@ interface ChartCursorProps {
 /** A vertical line through the plot, which is the parent, with a ring on the profile. */
 export function ChartCursor({ x, y, topOverflow }: ChartCursorProps): ReactNode {
   const colors = useColors();
+  const ringColors = { backgroundColor: colors.surface, borderColor: colors.primary };
   return (
-    <View style={[styles.cursor, { left: x - DOT_SIZE / 2 }]}>
-      <View style={[styles.line, { marginTop: -topOverflow, backgroundColor: colors.primary }]} />
+    <>
       <View
-        style={[
-          styles.dot,
-          { top: y - DOT_SIZE / 2, backgroundColor: colors.surface, borderColor: colors.primary },
-        ]}
+        style={[styles.line, { left: x, top: -topOverflow, backgroundColor: colors.primary }]}
       />
-    </View>
+      <View style={[styles.ring, { left: x, top: y }, ringColors]} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  cursor: { position: 'absolute', top: 0, bottom: 0, width: DOT_SIZE, alignItems: 'center' },
-  line: { flex: 1, width: 1.5 },
-  dot: {
+  line: { position: 'absolute', bottom: 0, width: LINE_WIDTH, marginLeft: -LINE_WIDTH / 2 },
+  ring: {
     position: 'absolute',
-    width: DOT_SIZE,
-    height: DOT_SIZE,
+    // Above the waypoint pins, while the line stays below them.
+    zIndex: 1,
+    width: RING_SIZE,
+    height: RING_SIZE,
+    margin: -RING_SIZE / 2,
     borderRadius: RADIUS.full,
     borderWidth: 3,
   },

@@ -68,8 +68,7 @@ export function ElevationChart({
     .activeOffsetX([-SPACING.xs, SPACING.xs])
     .failOffsetY([-SPACING.sm, SPACING.sm])
     .onBegin(moveCursor)
-    .onUpdate(moveCursor)
-    .onEnd(moveCursor);
+    .onUpdate(moveCursor);
 
   function stepCursor({ nativeEvent }: AccessibilityActionEvent): void {
     const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
