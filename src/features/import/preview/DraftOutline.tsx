@@ -18,7 +18,7 @@ export function DraftOutline({ draft }: { draft: RouteDraft | null }): ReactNode
       <Card style={[styles.placeholder, { height }]}>
         <ContourTexture />
         <AppText variant="bodyBold" style={styles.message}>
-          Tick enough tracks to make a line.
+          Tick the tracks you want to walk.
         </AppText>
       </Card>
     );

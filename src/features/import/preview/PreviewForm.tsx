@@ -29,18 +29,26 @@ export function PreviewForm({ preview }: { preview: ImportPreview }): ReactNode 
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.form}>
-      <TrackList preview={preview}>
-        <View style={styles.summary}>
-          {draft && activity !== 'saving' && <DuplicateNotice draft={draft} />}
-          <DraftOutline draft={draft} />
-          <FileNameLabel fileName={preview.fileName} />
-          <RouteNameField value={name} onChange={setEditedName} />
-          <DraftFigures draft={draft} />
-          {draft && (
-            <DraftNotices draft={draft} skippedPointCount={preview.gpxFile.skippedPointCount} />
-          )}
-        </View>
-      </TrackList>
+      <TrackList
+        preview={preview}
+        header={
+          <View style={styles.section}>
+            {draft && activity !== 'saving' && <DuplicateNotice draft={draft} />}
+            <DraftOutline draft={draft} />
+            <FileNameLabel fileName={preview.fileName} />
+            <RouteNameField value={name} onChange={setEditedName} />
+            <DraftFigures draft={draft} />
+          </View>
+        }
+        // The notices change with the selection, and above the list they would move its rows.
+        footer={
+          <View style={styles.section}>
+            {draft && (
+              <DraftNotices draft={draft} skippedPointCount={preview.gpxFile.skippedPointCount} />
+            )}
+          </View>
+        }
+      />
       {activity === 'saveFailed' && (
         <Notice
           tone="error"
@@ -66,6 +74,6 @@ export function PreviewForm({ preview }: { preview: ImportPreview }): ReactNode 
 
 const styles = StyleSheet.create({
   form: { flex: 1 },
-  summary: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  section: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   saveError: { marginHorizontal: SPACING.lg, marginTop: SPACING.sm },
 });

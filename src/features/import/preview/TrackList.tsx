@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { formatDistance, joinMeasurement } from '@core/format/measurements';
+import { formatDistance, formatProximity, joinMeasurement } from '@core/format/measurements';
 import { formatCount } from '@core/format/numbers';
 import type { ImportPreview } from '@state/importStore';
 import { useImportStore, useSettings } from '@state/storeHooks';
@@ -14,12 +14,12 @@ import { SPACING } from '@ui/tokens';
 
 interface TrackListProps {
   preview: ImportPreview;
-  /** Scrolls with the list, above it. */
-  children: ReactNode;
+  header: ReactElement;
+  footer: ReactElement;
 }
 
 /** The scrolling part of the preview. It lists tracks only when the file has more than one. */
-export function TrackList({ preview, children }: TrackListProps): ReactNode {
+export function TrackList({ preview, header, footer }: TrackListProps): ReactNode {
   const { tracks } = preview.gpxFile;
   const hasSeveralTracks = tracks.length > 1;
   return (
@@ -29,28 +29,43 @@ export function TrackList({ preview, children }: TrackListProps): ReactNode {
       ItemSeparatorComponent={RowDivider}
       ListHeaderComponent={
         <>
-          {children}
+          {header}
           {hasSeveralTracks && <TrackListHeading preview={preview} />}
         </>
       }
+      ListFooterComponent={footer}
       keyboardShouldPersistTaps="handled"
       // Clipping would take the focus from the name field on Android.
       removeClippedSubviews={false}
-      contentContainerStyle={styles.content}
     />
   );
 }
 
 function TrackListHeading({ preview }: { preview: ImportPreview }): ReactNode {
   const selectTracks = useImportStore((state) => state.selectTracks);
+  const { units } = useSettings();
+  const gapDistanceM = preview.draft?.gapDistanceM ?? 0;
+  const gapDistance = joinMeasurement(formatProximity(gapDistanceM, units));
   const { tracks } = preview.gpxFile;
   const selectedCount = preview.selectedTrackIndices.size;
   const isAllSelected = selectedCount === tracks.length;
   return (
     <View style={styles.heading}>
-      <AppText role="heading" variant="heading" style={styles.headingText}>
-        {`${formatCount(selectedCount)} of ${formatCount(tracks.length, 'track')}`}
-      </AppText>
+      <View style={styles.headingText}>
+        <AppText role="heading" variant="heading">
+          {`${formatCount(selectedCount)} of ${formatCount(tracks.length, 'track')}`}
+        </AppText>
+        {gapDistanceM > 0 ? (
+          <AppText
+            variant="captionBold"
+            color="onWarningContainer"
+          >{`${gapDistance} of gaps`}</AppText>
+        ) : (
+          <AppText variant="caption" color="onSurfaceVariant">
+            Joined in this order
+          </AppText>
+        )}
+      </View>
       <TextButton
         label={isAllSelected ? 'Untick all' : 'Tick all'}
         onPress={() => void selectTracks(new Set(isAllSelected ? [] : tracks.keys()))}
@@ -101,11 +116,9 @@ function TrackRow({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: SPACING.sm },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginTop: SPACING.sm,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
   },
