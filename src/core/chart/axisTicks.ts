@@ -3,7 +3,7 @@ import { formatNumber } from '../format/numbers';
 
 const STEP_MULTIPLIERS = [1, 2, 5];
 
-export interface AxisTick {
+interface AxisTick {
   valueM: number;
   /** The value in the axis unit, without its symbol. */
   label: string;

@@ -3,7 +3,7 @@ import { type ElevationProfile, getElevationM } from '../route/elevationProfile'
 import type { WaypointPass } from '../route/waypoints';
 
 /** A waypoint pass on the profile line. */
-export interface WaypointPin {
+interface WaypointPin {
   number: number;
   x: number;
   y: number;

@@ -6,7 +6,7 @@ const DECIMAL_COUNT = 5;
 const TENTHS_PER_MINUTE = 600;
 const TENTHS_PER_DEGREE = 60 * TENTHS_PER_MINUTE;
 
-export interface CoordinateTexts {
+interface CoordinateTexts {
   lat: string;
   lon: string;
 }
