@@ -23,7 +23,7 @@ export type FollowEvent =
 
 export type FollowAlert = 'offRoute' | 'rejoin' | 'arrival';
 
-export interface FollowTransition {
+interface FollowTransition {
   session: FollowSession;
   alerts: FollowAlert[];
 }

@@ -7,7 +7,7 @@ import { createArrivalContent, createOffRouteContent } from './notificationText'
 
 export type AlertServices = Pick<Services, 'alertPlayer' | 'appLifecycle' | 'logger' | 'notifier'>;
 
-export interface AlertOutput {
+interface AlertOutput {
   /** Never rejects. */
   raiseAlert: (alert: FollowAlert, session: FollowSession, settings: Settings) => Promise<void>;
   /** Stops the sound and removes the notifications, including those still being raised. */

@@ -20,7 +20,7 @@ import { createWatchdog } from './watchdog';
 export type FollowServices = AlertServices &
   Pick<Services, 'compass' | 'locationSource' | 'systemActions'>;
 
-export interface FollowController {
+interface FollowController {
   /** Returns null outside Follow. */
   getActiveSession: () => SessionController | null;
   startFollowing: (routeId: string, model: RouteModel) => void;

@@ -18,7 +18,7 @@ interface ResourceListeners {
 }
 
 /** Everything that Follow keeps running. The option of the first two is `intervalMs`. */
-export interface FollowResources {
+interface FollowResources {
   fixWatcher: ManagedResource<number>;
   backgroundTask: ManagedResource<number>;
   compassWatcher: ManagedResource<true>;

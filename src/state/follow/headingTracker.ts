@@ -2,7 +2,7 @@ import { shouldRedrawHeading, smoothHeading } from '@core/follow/heading';
 
 const SMOOTHING_INTERVAL_MS = 100;
 
-export interface HeadingTracker {
+interface HeadingTracker {
   setCompassHeading: (headingDeg: number) => void;
   /** Has no effect once the compass has reported a heading. */
   setCourse: (courseDeg: number | null) => void;

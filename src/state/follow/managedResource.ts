@@ -5,7 +5,7 @@ import type { Logger } from '@services/system';
 
 type Release = () => void | Promise<void>;
 
-export type ResourceStatus = 'off' | 'starting' | 'active' | 'failed';
+type ResourceStatus = 'off' | 'starting' | 'active' | 'failed';
 
 interface ResourceDefinition<Options> {
   name: string;

@@ -7,7 +7,7 @@ import { createWatchdogContent } from './notificationText';
 const WATCHDOG_DELAY_MS = 3 * 60_000;
 const MIN_POSTPONE_INTERVAL_MS = 60_000;
 
-export interface Watchdog {
+interface Watchdog {
   /** Schedules the notification 3 minutes ahead, unless that was done within the last minute. */
   postponeNotification: (routeId: string, signals: AlertSignals) => void;
   cancelNotification: () => void;
