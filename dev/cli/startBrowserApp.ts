@@ -3,20 +3,19 @@ import { OFFLINE_ENVIRONMENT, runExpoCli } from './expoCli';
 import { renderTerrainTile } from '../tileServer/terrainTiles';
 import { startTileServer } from '../tileServer/tileServer';
 
-/** Passes its arguments, such as `--port 8082`, on to `expo start`. */
+/** Passes its arguments, such as `--port 9000`, on to `expo start`. */
 async function startBrowserApp(): Promise<void> {
   await copyMapWorker();
   const tileServer = await startTileServer({
     renderTile: renderTerrainTile,
     tileDirectory: process.env.TILE_DIRECTORY,
   });
-  process.exitCode = await runExpoCli(
-    ['start', BROWSER_PROJECT_DIRECTORY, ...process.argv.slice(2)],
-    {
-      ...OFFLINE_ENVIRONMENT,
-      EXPO_PUBLIC_TILE_SERVER_ORIGIN: tileServer.origin,
-    },
-  );
+  // Port 0 selects the first free port from 8081.
+  const args = ['start', BROWSER_PROJECT_DIRECTORY, '--port', '0'];
+  process.exitCode = await runExpoCli([...args, ...process.argv.slice(2)], {
+    ...OFFLINE_ENVIRONMENT,
+    EXPO_PUBLIC_TILE_SERVER_ORIGIN: tileServer.origin,
+  });
   await tileServer.close();
 }
 

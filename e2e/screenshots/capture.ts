@@ -27,12 +27,19 @@ interface CaptureOptions {
  */
 type CaptureScreen = (name: string, options?: CaptureOptions) => Promise<void>;
 
-async function waitForTiles(tileServer: TileServer) {
-  let requestCount: number;
-  do {
-    requestCount = tileServer.getRequests().length;
-    await sleep(TILE_QUIET_PERIOD_MS);
-  } while (tileServer.getRequests().length !== requestCount);
+/** Returns a function that resolves once no tile has been in flight for `TILE_QUIET_PERIOD_MS`. */
+function createTileWaiter(page: Page, { origin }: TileServer) {
+  const responses: Promise<unknown>[] = [];
+  page.on('request', (request) => {
+    // A request that is still open when the page closes rejects.
+    if (request.url().startsWith(origin)) responses.push(request.response().catch(() => null));
+  });
+  return async () => {
+    do {
+      await Promise.all(responses.splice(0));
+      await sleep(TILE_QUIET_PERIOD_MS);
+    } while (responses.length > 0);
+  };
 }
 
 async function waitForStillFrame(app: FrameLocator) {
@@ -57,6 +64,8 @@ function renameNewestRoute(page: Page, name: string) {
 
 export const test = appTest.extend<{ captureScreen: CaptureScreen }>({
   async captureScreen({ page, app, simulator, tileServer }, provide, { project, tags }) {
+    const waitForTiles = createTileWaiter(page, tileServer);
+
     async function writeScreenshot(fileName: string) {
       await waitForStillFrame(app);
       await page.screenshot({
@@ -79,7 +88,7 @@ export const test = appTest.extend<{ captureScreen: CaptureScreen }>({
     await provide(async (name, { skipTileWait = false } = {}) => {
       await clearHover(page, app);
       const hasMap = (await app.locator('[data-testid=map]:visible').count()) > 0;
-      if (hasMap && !skipTileWait) await waitForTiles(tileServer);
+      if (hasMap && !skipTileWait) await waitForTiles();
       await writeScreenshot(`${name}-light`);
       await page.emulateMedia({ colorScheme: 'dark' });
       await writeScreenshot(`${name}-dark`);
