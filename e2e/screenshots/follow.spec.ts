@@ -105,12 +105,17 @@ test('Follow without elevation or notifications', async ({ app, simulator, captu
   await captureScreen('follow-notifications-denied');
 });
 
-test('Follow without a map', async ({ simulator, captureScreen }) => {
+test('Follow without a map', async ({ page, app, simulator, captureScreen }) => {
   await simulator.setPhone({ isAirplaneMode: true });
   await simulator.importSample();
   await simulator.startFollowing();
   await simulator.placeWalker(WALKED_DISTANCE_M);
   await captureScreen('follow-no-map');
+
+  await page.mouse.move(195, 420);
+  await page.mouse.wheel(0, 1200);
+  await expect(app.getByLabel('Map scale: 200 m')).toBeVisible();
+  await captureScreen('follow-zoomed-out');
 });
 
 for (const [locationAccess, name] of [

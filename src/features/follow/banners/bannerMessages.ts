@@ -25,7 +25,7 @@ export const BANNER_MESSAGES = {
     icon: 'swap-horizontal',
     tone: 'neutral',
     title: 'Walking the other way?',
-    description: 'Reverse the route to see what lies ahead of you.',
+    description: 'Reverse the route to see what lies ahead.',
   },
   arrived: {
     icon: 'flag-checkered',

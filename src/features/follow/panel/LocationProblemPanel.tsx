@@ -36,7 +36,7 @@ const MESSAGES: Record<LocationProblem, { icon: IconName; title: string; descrip
   servicesDisabled: {
     icon: 'crosshairs-off',
     title: 'Location is turned off',
-    description: 'Turn on location for this phone, then come back. GPS works without a signal.',
+    description: 'Turn on location for this phone, then come back. GPS needs no mobile signal.',
   },
   startFailed: {
     icon: 'satellite-variant',

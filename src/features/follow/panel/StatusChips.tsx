@@ -41,8 +41,9 @@ export function StatusChips({
   const { units, sound, vibration } = useSettings();
   const status = useFollowStore((state) => state.backgroundAlertStatus);
   const hasWarning = status !== 'active' && status !== 'starting' && !isOfferVisible;
-  // A good accuracy gives way to the warning, so that the chips fit on one line.
+  // A neutral chip is omitted beside a warning, so that the chips fit on one line.
   const hasSignalChip = session.signal !== 'good' || !hasWarning;
+  const hasActiveChip = status === 'active' && session.signal !== 'weak';
 
   return (
     <View style={styles.chips}>
@@ -50,7 +51,7 @@ export function StatusChips({
         <StatusChip icon="check-circle" label="On route" tone="success" />
       )}
       {hasSignalChip && <StatusChip {...describeSignal(session, units)} />}
-      {status === 'active' && <StatusChip icon="bell-ring-outline" label="Background alerts" />}
+      {hasActiveChip && <StatusChip icon="bell-ring-outline" label="Background alerts" />}
       {hasWarning && (
         <Touchable
           aria-label={WARNING_LABEL}
