@@ -40,8 +40,8 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/device/**/*.test.ts'],
     setupFilesAfterEnv: [
-      '<rootDir>/dev/testing/setUpNativeModules.ts',
-      '<rootDir>/dev/testing/setUpPhoneTests.ts',
+      '<rootDir>/dev/testing/setup/setUpNativeModules.ts',
+      '<rootDir>/dev/testing/setup/setUpPhoneTests.ts',
     ],
   };
 }
@@ -55,7 +55,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/device/'],
-      setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpPropertyTests.ts'],
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/setup/setUpPropertyTests.ts'],
     },
     createPhoneProject('ios'),
     createPhoneProject('android'),

@@ -4,10 +4,10 @@ import { Profiler } from 'react';
 import * as appProviders from '@bootstrap/AppProviders';
 import * as profileDrawing from '@core/chart/profileDrawing';
 import type { FakeServices } from '@dev/fakes/fakeServices';
-import { createFix, parsePath } from '@dev/testing/follow/fixBuilders';
-import { openFollowScreen } from '@dev/testing/followScreenDriver';
-import { advanceTime, pressControl } from '@dev/testing/renderApp';
-import { densifyOffsets, type Offset } from '@dev/testing/routeBuilders';
+import { createFix } from '@dev/testing/builders/fixes';
+import { densifyOffsets, type Offset, parsePath } from '@dev/testing/builders/points';
+import { advanceTime, pressControl } from '@dev/testing/drivers/appDriver';
+import { openFollowScreen } from '@dev/testing/drivers/followScreenDriver';
 
 const SAVER_INTERVAL_MS = 5000;
 const FIXES_PER_HOUR = 720;

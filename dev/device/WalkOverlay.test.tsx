@@ -7,8 +7,9 @@ import { AppDependenciesContext } from '@state/storeHooks';
 import { addSimulatedServices } from './simulatedServices';
 import { WalkOverlay } from './WalkOverlay';
 import { createFakeServices } from '../fakes/fakeServices';
-import { advanceTime, pressControl } from '../testing/renderApp';
-import { createPoints, createRouteRecord } from '../testing/routeBuilders';
+import { createPoints } from '../testing/builders/points';
+import { createRouteRecord } from '../testing/builders/routes';
+import { advanceTime, pressControl } from '../testing/drivers/appDriver';
 import { createWalkStore } from '../walk/walkStore';
 
 /** Follows a straight route, with `fakes` in the place of the phone's own services. */

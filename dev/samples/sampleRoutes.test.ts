@@ -9,7 +9,7 @@ import { type Point, samplePoint, sampleSquare } from '../terrain/grid';
 import { SHEET_SIZE_CELLS, SHEET_TILE } from '../terrain/sheet';
 import { smoothLine } from '../terrain/smoothLine';
 import { readTerrain } from '../terrain/terrainFiles';
-import { seedRoute } from '../testing/seedRoute';
+import { seedRoute } from '../testing/drivers/importDriver';
 
 const terrain = readTerrain();
 const tracks: SampleTrack[] = sampleTracks;

@@ -1,13 +1,8 @@
 import { computeDistanceM } from '@core/geo/sphere';
-import { createRouteModel } from '@core/route/routeModel';
 
 import { createWalkStore, type WalkStore } from './walkStore';
-import {
-  createPoints,
-  createPosition,
-  createRouteRecord,
-  type Offset,
-} from '../testing/routeBuilders';
+import { createPosition, type Offset } from '../testing/builders/points';
+import { createModel } from '../testing/builders/routes';
 
 /** Runs 1 km east and returns 40 m farther north. */
 const SWITCHBACK_OFFSETS: Offset[] = [
@@ -17,16 +12,11 @@ const SWITCHBACK_OFFSETS: Offset[] = [
   [0, 40],
 ];
 
-function createModel({ isReversed = false } = {}) {
-  const points = createPoints(SWITCHBACK_OFFSETS);
-  return createRouteModel(createRouteRecord(points, { isReversed }), { points, waypoints: [] });
-}
-
 /** The walker moves at 10 m/s. */
 function startWalk() {
   const walkStore = createWalkStore();
   walkStore.setState({ speedFactor: 8 });
-  walkStore.getState().startWalk(createModel());
+  walkStore.getState().startWalk(createModel(SWITCHBACK_OFFSETS));
   return walkStore;
 }
 
@@ -79,7 +69,7 @@ test('walks back from its position when the route is reversed', () => {
   const walkStore = startWalk();
   advanceSeconds(walkStore, 30);
 
-  walkStore.getState().reverseRoute(createModel({ isReversed: true }));
+  walkStore.getState().reverseRoute(createModel(SWITCHBACK_OFFSETS, { isReversed: true }));
   const fix = advanceSeconds(walkStore, 10);
 
   expect(computeDistanceM(fix, createPosition([200, 0]))).toBeLessThan(0.1);

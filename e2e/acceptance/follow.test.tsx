@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@dev/fakes/fakeServices';
-import { createSideOffset } from '@dev/testing/follow/fixBuilders';
-import { openFollowScreen } from '@dev/testing/followScreenDriver';
-import { pressControl } from '@dev/testing/renderApp';
+import { createSideOffset } from '@dev/testing/builders/fixes';
+import { pressControl } from '@dev/testing/drivers/appDriver';
+import { openFollowScreen } from '@dev/testing/drivers/followScreenDriver';
 import { LIGHT_COLORS } from '@ui/tokens';
 
 test('acceptance check 7: three fixes 80 m off the line show the red banner and alert once per entry', async () => {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pickGpxFile } from '@dev/testing/importDriver';
-import { pressControl, renderApp } from '@dev/testing/renderApp';
-import { createGpx, type Offset } from '@dev/testing/routeBuilders';
+import { createGpx } from '@dev/testing/builders/gpx';
+import type { Offset } from '@dev/testing/builders/points';
+import { pickGpxFile, pressControl, renderApp } from '@dev/testing/drivers/appDriver';
 
 test('acceptance check 2: a valid GPX appears with its distance, ascent and chart', async () => {
   const offsets = Array.from({ length: 1200 }, (_, index): Offset => [

@@ -4,9 +4,9 @@ import { isCompletePng } from '@core/tiles/tileImage';
 import { computeBoxRanges, getTileKey, listTiles } from '@core/tiles/tileRanges';
 import type { TileCoordinate } from '@core/tiles/types';
 import { createFakeServices, type FakeServices } from '@dev/fakes/fakeServices';
-import { createDiagonalGpx } from '@dev/testing/offlineMapDriver';
-import { advanceTime, pressControl, renderApp } from '@dev/testing/renderApp';
-import { seedRoute } from '@dev/testing/seedRoute';
+import { createDiagonalGpx } from '@dev/testing/builders/gpx';
+import { advanceTime, pressControl, renderApp } from '@dev/testing/drivers/appDriver';
+import { seedRoute } from '@dev/testing/drivers/importDriver';
 
 async function openRouteDetail({ isOnline }: { isOnline: boolean }) {
   const fakes = createFakeServices();

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@dev/fakes/fakeServices';
-import { pressControl, renderApp } from '@dev/testing/renderApp';
-import { createGpx } from '@dev/testing/routeBuilders';
-import { seedRoute } from '@dev/testing/seedRoute';
+import { createGpx } from '@dev/testing/builders/gpx';
+import { pressControl, renderApp } from '@dev/testing/drivers/appDriver';
+import { seedRoute } from '@dev/testing/drivers/importDriver';
 
 test('acceptance check 4: a route without elevation shows the message and a blank ascent', async () => {
   const fakes = createFakeServices();

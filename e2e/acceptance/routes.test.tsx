@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@dev/fakes/fakeServices';
-import { advanceTime, pressControl, renderApp } from '@dev/testing/renderApp';
-import { createGpx } from '@dev/testing/routeBuilders';
-import { seedRoute } from '@dev/testing/seedRoute';
+import { createGpx } from '@dev/testing/builders/gpx';
+import { advanceTime, pressControl, renderApp } from '@dev/testing/drivers/appDriver';
+import { seedRoute } from '@dev/testing/drivers/importDriver';
 
 /** Downloads the map of a route through the screens, then opens the route's delete dialog. */
 async function openDeleteDialog() {

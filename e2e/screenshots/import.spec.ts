@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { createGpx, densifyOffsets, type Offset } from '@dev/testing/routeBuilders';
+import { createGpx } from '@dev/testing/builders/gpx';
+import { densifyOffsets, type Offset } from '@dev/testing/builders/points';
 
 import { LONG_ROUTE_NAME, test } from './capture';
 import { createPickedFile } from '../support/pickedFile';

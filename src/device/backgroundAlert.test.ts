@@ -1,16 +1,21 @@
 import { hasStartedLocationUpdatesAsync } from 'expo-location';
 
 import { createFakeServices } from '@dev/fakes/fakeServices';
+import { createSideOffset, STRAIGHT_PATH } from '@dev/testing/builders/fixes';
+import { createGpx } from '@dev/testing/builders/gpx';
+import { createPosition, parsePath } from '@dev/testing/builders/points';
 import {
   createLocationObject,
   mockLocationModule,
   runLocationTask,
-} from '@dev/testing/expoLocation';
-import { getScheduledRequests, mockNotificationPermission } from '@dev/testing/expoNotifications';
-import { createSideOffset, parsePath, STRAIGHT_PATH } from '@dev/testing/follow/fixBuilders';
-import { flushPromises, followFirstRoute } from '@dev/testing/follow/storeDriver';
-import { createGpx, createPosition } from '@dev/testing/routeBuilders';
-import { seedRoute } from '@dev/testing/seedRoute';
+} from '@dev/testing/device/expoLocation';
+import {
+  getScheduledRequests,
+  mockNotificationPermission,
+} from '@dev/testing/device/expoNotifications';
+import { followFirstRoute } from '@dev/testing/drivers/followStoreDriver';
+import { seedRoute } from '@dev/testing/drivers/importDriver';
+import { flushPromises } from '@dev/testing/timers';
 import { createStores, loadStores } from '@state/createStores';
 
 import { createNotifier } from './alerts/notifier';

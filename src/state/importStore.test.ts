@@ -1,7 +1,7 @@
 import { MAX_FILE_SIZE_BYTES } from '@data/gpxImport';
 import { createFakeDocument } from '@dev/fakes/fakeDocumentSource';
 import { createFakeServices } from '@dev/fakes/fakeServices';
-import { createGpxXml, createLineXml, createTrackXml } from '@dev/testing/gpxMarkup';
+import { createGpxXml, createLineXml, createTrackXml } from '@dev/testing/builders/gpx';
 
 import { createImportStore } from './importStore';
 import { createRouteStore } from './routeStore';

@@ -1,7 +1,7 @@
 import { createFakeServices } from '@dev/fakes/fakeServices';
-import { createGpx } from '@dev/testing/routeBuilders';
-import { seedRoute } from '@dev/testing/seedRoute';
-import { TWO_HILL_GPX } from '@dev/testing/twoHillRoute';
+import { createGpx } from '@dev/testing/builders/gpx';
+import { TWO_HILL_GPX } from '@dev/testing/builders/twoHillRoute';
+import { seedRoute } from '@dev/testing/drivers/importDriver';
 
 import { createRouteModelCache } from './routeModelCache';
 import { createRouteStore } from './routeStore';

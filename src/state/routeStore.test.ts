@@ -3,8 +3,8 @@ import {
   type FakeServices,
   relaunchFakeServices,
 } from '@dev/fakes/fakeServices';
-import { createGpxXml, createLineXml, createTrackXml } from '@dev/testing/gpxMarkup';
-import { importGpxText, seedRoute } from '@dev/testing/seedRoute';
+import { createGpxXml, createLineXml, createTrackXml } from '@dev/testing/builders/gpx';
+import { importGpxText, seedRoute } from '@dev/testing/drivers/importDriver';
 
 import { createStores, loadStores } from './createStores';
 import type { RouteState } from './routeStore';

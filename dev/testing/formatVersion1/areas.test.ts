@@ -1,7 +1,7 @@
 import snapshot from './areas.json';
 import { restoreSnapshot } from './restoreSnapshot';
 import { createFakeServices } from '../../fakes/fakeServices';
-import { launchOfflineMaps } from '../offlineMapDriver';
+import { launchOfflineMaps } from '../drivers/offlineMapDriver';
 
 const [{ data: STORED_AREA }] = Object.values(snapshot.items);
 

@@ -1,4 +1,4 @@
-import { createProfile } from '@dev/testing/modelBuilders';
+import { createProfile } from '@dev/testing/builders/routes';
 
 import { createChartScale } from './chartScale';
 

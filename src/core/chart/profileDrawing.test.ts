@@ -1,4 +1,4 @@
-import { createProfile, type ProfileCorner } from '@dev/testing/modelBuilders';
+import { createProfile, type ProfileCorner } from '@dev/testing/builders/routes';
 
 import { createChartScale } from './chartScale';
 import { createProfileDrawing } from './profileDrawing';

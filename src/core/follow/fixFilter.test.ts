@@ -1,4 +1,7 @@
-import { createOffRouteDriver, createSessionDriver } from '@dev/testing/follow/sessionDriver';
+import {
+  createOffRouteDriver,
+  createSessionDriver,
+} from '@dev/testing/drivers/followSessionDriver';
 
 import type { Fix } from './fix';
 

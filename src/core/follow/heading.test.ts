@@ -1,4 +1,4 @@
-import { createSessionDriver } from '@dev/testing/follow/sessionDriver';
+import { createSessionDriver } from '@dev/testing/drivers/followSessionDriver';
 
 import { getCourseDeg, shouldRedrawHeading, smoothHeading } from './heading';
 

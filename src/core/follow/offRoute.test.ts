@@ -1,5 +1,8 @@
-import { createOffRouteDriver, createSessionDriver } from '@dev/testing/follow/sessionDriver';
-import { createPosition } from '@dev/testing/routeBuilders';
+import { createPosition } from '@dev/testing/builders/points';
+import {
+  createOffRouteDriver,
+  createSessionDriver,
+} from '@dev/testing/drivers/followSessionDriver';
 
 import { computeDistanceM } from '../geo/sphere';
 import { THRESHOLD_OPTIONS_M } from '../settings/settings';

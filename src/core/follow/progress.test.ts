@@ -1,4 +1,4 @@
-import { createSessionDriver } from '@dev/testing/follow/sessionDriver';
+import { createSessionDriver } from '@dev/testing/drivers/followSessionDriver';
 
 const LOOP_PATH = '0,0 0,500 500,500 500,0 0,0';
 

@@ -1,6 +1,10 @@
-import { parsePath } from '@dev/testing/follow/fixBuilders';
-import { createSessionDriver } from '@dev/testing/follow/sessionDriver';
-import { createPoints, createPosition, densifyOffsets } from '@dev/testing/routeBuilders';
+import {
+  createPoints,
+  createPosition,
+  densifyOffsets,
+  parsePath,
+} from '@dev/testing/builders/points';
+import { createSessionDriver } from '@dev/testing/drivers/followSessionDriver';
 
 import { matchProgress } from './progressMatcher';
 import { createSegmentIndex } from '../geo/segmentIndex';

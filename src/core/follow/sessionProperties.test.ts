@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
-import { createSideOffset } from '@dev/testing/follow/fixBuilders';
+import { createSideOffset } from '@dev/testing/builders/fixes';
 import {
   createOffRouteDriver,
   createSessionDriver,
   type SessionDriver,
-} from '@dev/testing/follow/sessionDriver';
+} from '@dev/testing/drivers/followSessionDriver';
 
 import type { Fix } from './fix';
 

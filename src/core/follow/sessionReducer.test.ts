@@ -1,5 +1,8 @@
-import { createSideOffset } from '@dev/testing/follow/fixBuilders';
-import { createOffRouteDriver, createSessionDriver } from '@dev/testing/follow/sessionDriver';
+import { createSideOffset } from '@dev/testing/builders/fixes';
+import {
+  createOffRouteDriver,
+  createSessionDriver,
+} from '@dev/testing/drivers/followSessionDriver';
 
 import { getNextDeadlineMs } from './sessionReducer';
 

@@ -5,7 +5,7 @@ import {
   createPosition,
   densifyOffsets,
   type Offset,
-} from '@dev/testing/routeBuilders';
+} from '@dev/testing/builders/points';
 
 import { RADIANS_PER_DEGREE } from './angles';
 import { createSegmentIndex } from './segmentIndex';

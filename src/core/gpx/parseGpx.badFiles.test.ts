@@ -1,10 +1,5 @@
-import {
-  createGpxXml,
-  createTrackXml,
-  parseGpxContent,
-  parseValidGpx,
-  TWO_POINTS_XML,
-} from '@dev/testing/gpxMarkup';
+import { createGpxXml, createTrackXml, TWO_POINTS_XML } from '@dev/testing/builders/gpx';
+import { parseGpxContent, parseValidGpx } from '@dev/testing/drivers/importDriver';
 
 import { parseGpx } from './parseGpx';
 

@@ -1,11 +1,7 @@
 import fc from 'fast-check';
 
-import {
-  createGpxXml,
-  createTrackXml,
-  parseGpxContent,
-  parseValidGpx,
-} from '@dev/testing/gpxMarkup';
+import { createGpxXml, createTrackXml } from '@dev/testing/builders/gpx';
+import { parseGpxContent, parseValidGpx } from '@dev/testing/drivers/importDriver';
 
 interface Point {
   lat: number;

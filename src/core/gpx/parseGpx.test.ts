@@ -1,9 +1,5 @@
-import {
-  createGpxXml,
-  createTrackXml,
-  parseValidGpx,
-  TWO_POINTS_XML,
-} from '@dev/testing/gpxMarkup';
+import { createGpxXml, createTrackXml, TWO_POINTS_XML } from '@dev/testing/builders/gpx';
+import { parseValidGpx } from '@dev/testing/drivers/importDriver';
 
 const ROUTE_XML = '<rte><rtept lat="1" lon="2"/><rtept lat="3" lon="4"/></rte>';
 

@@ -1,6 +1,7 @@
-import { importModel } from '@dev/testing/modelBuilders';
-import { createGpx, type Offset } from '@dev/testing/routeBuilders';
-import { TWO_HILL_GPX } from '@dev/testing/twoHillRoute';
+import { createGpx } from '@dev/testing/builders/gpx';
+import type { Offset } from '@dev/testing/builders/points';
+import { TWO_HILL_GPX } from '@dev/testing/builders/twoHillRoute';
+import { importModel } from '@dev/testing/drivers/importDriver';
 
 import { estimateReachM, estimateSection, findClimbAhead, listWaypointsAhead } from './ahead';
 

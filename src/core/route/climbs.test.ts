@@ -1,6 +1,6 @@
 import { array, assert, integer, property } from 'fast-check';
 
-import { createProfile, type ProfileCorner } from '@dev/testing/modelBuilders';
+import { createProfile, type ProfileCorner } from '@dev/testing/builders/routes';
 
 import { findClimbs, getClimbEndM } from './climbs';
 

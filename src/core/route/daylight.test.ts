@@ -1,5 +1,5 @@
-import { importModel } from '@dev/testing/modelBuilders';
-import { createGpx } from '@dev/testing/routeBuilders';
+import { createGpx } from '@dev/testing/builders/gpx';
+import { importModel } from '@dev/testing/drivers/importDriver';
 
 import { forecastFinish } from './daylight';
 

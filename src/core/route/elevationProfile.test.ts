@@ -1,7 +1,7 @@
 import { array, assert, integer, option, property, tuple } from 'fast-check';
 
-import { createProfile, type ProfileCorner } from '@dev/testing/modelBuilders';
-import { createPoints } from '@dev/testing/routeBuilders';
+import { createPoints } from '@dev/testing/builders/points';
+import { createProfile, type ProfileCorner } from '@dev/testing/builders/routes';
 
 import { computeGrade, createElevationProfile, getElevationM } from './elevationProfile';
 

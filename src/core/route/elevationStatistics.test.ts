@@ -1,4 +1,4 @@
-import { createPoints } from '@dev/testing/routeBuilders';
+import { createPoints } from '@dev/testing/builders/points';
 
 import { runTaskSync } from '../task';
 import { computeElevationStatistics } from './elevationStatistics';

@@ -1,4 +1,4 @@
-import { createPoints } from '@dev/testing/routeBuilders';
+import { createPoints } from '@dev/testing/builders/points';
 
 import { decodePointsFile, encodePointsFile } from './pointsFile';
 import type { RouteGeometry } from './types';

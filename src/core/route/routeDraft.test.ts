@@ -1,12 +1,14 @@
 import {
+  createGpx,
   createGpxXml,
   createLineXml,
   createPointsXml,
   createTrackXml,
   TWO_POINTS_XML,
-} from '@dev/testing/gpxMarkup';
-import { createGpx, createRouteRecord, densifyOffsets } from '@dev/testing/routeBuilders';
-import { importGpxText } from '@dev/testing/seedRoute';
+} from '@dev/testing/builders/gpx';
+import { densifyOffsets } from '@dev/testing/builders/points';
+import { createRouteRecord } from '@dev/testing/builders/routes';
+import { importGpxText } from '@dev/testing/drivers/importDriver';
 
 import { findDuplicateRoute } from './routeDraft';
 

@@ -1,11 +1,8 @@
-import { importModel } from '@dev/testing/modelBuilders';
-import {
-  createGpx,
-  createPoints,
-  createPosition,
-  createRouteRecord,
-} from '@dev/testing/routeBuilders';
-import { TWO_HILL_GPX } from '@dev/testing/twoHillRoute';
+import { createGpx } from '@dev/testing/builders/gpx';
+import { createPoints, createPosition } from '@dev/testing/builders/points';
+import { createRouteRecord } from '@dev/testing/builders/routes';
+import { TWO_HILL_GPX } from '@dev/testing/builders/twoHillRoute';
+import { importModel } from '@dev/testing/drivers/importDriver';
 
 import { createRouteModel } from './routeModel';
 

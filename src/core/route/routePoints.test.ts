@@ -1,4 +1,4 @@
-import { createPoints, createPosition } from '@dev/testing/routeBuilders';
+import { createPoints, createPosition } from '@dev/testing/builders/points';
 
 import { computeDistanceM } from '../geo/sphere';
 import { getPosition, interpolatePosition } from './routePoints';

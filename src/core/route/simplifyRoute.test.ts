@@ -1,4 +1,4 @@
-import { createPoints, type Offset } from '@dev/testing/routeBuilders';
+import { createPoints, type Offset } from '@dev/testing/builders/points';
 
 import { runTaskSync } from '../task';
 import { getTotalDistanceM } from './routePoints';

@@ -1,10 +1,10 @@
-import { createProfile } from '@dev/testing/modelBuilders';
 import {
   createPoints,
   createPosition,
   densifyOffsets,
   type Offset,
-} from '@dev/testing/routeBuilders';
+} from '@dev/testing/builders/points';
+import { createProfile } from '@dev/testing/builders/routes';
 
 import { computeWaypointBounds, getWaypointElevationM, locateWaypoints } from './waypoints';
 import { createSegmentIndex } from '../geo/segmentIndex';

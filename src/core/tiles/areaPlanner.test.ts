@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createPoints, type Offset } from '@dev/testing/routeBuilders';
+import { createPoints, type Offset } from '@dev/testing/builders/points';
 
 import { computeDestination } from '../geo/sphere';
 import type { LatLon } from '../geo/types';

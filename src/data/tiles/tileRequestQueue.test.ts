@@ -1,5 +1,6 @@
 import { createFakeServices } from '@dev/fakes/fakeServices';
-import { createPngBytes, delayTileResponses } from '@dev/testing/offlineMapDriver';
+import { createPngBytes } from '@dev/fakes/fakeTileSource';
+import { delayTileResponses } from '@dev/testing/drivers/offlineMapDriver';
 
 import { requestTileWithRetries } from './retry';
 import { createTileRequestQueue } from './tileRequestQueue';

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
-import { describePlatform } from '@dev/testing/describePlatform';
-import { mockNotificationPermission } from '@dev/testing/expoNotifications';
+import { describePlatform } from '@dev/testing/device/describePlatform';
+import { mockNotificationPermission } from '@dev/testing/device/expoNotifications';
 
 import { getNotificationAccess, requestNotificationAccess } from './notificationAccess';
 

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 
-import { createNotification } from '@dev/testing/expoNotifications';
+import { createNotification } from '@dev/testing/device/expoNotifications';
 
 import { registerMuteAction, watchResponses } from './notificationResponses';
 

@@ -2,12 +2,12 @@ import * as Notifications from 'expo-notifications';
 
 import { createFakeAlertPlayer } from '@dev/fakes/fakeAlertPlayer';
 import { createFakeLogger } from '@dev/fakes/fakeSystem';
-import { describePlatform } from '@dev/testing/describePlatform';
+import { describePlatform } from '@dev/testing/device/describePlatform';
 import {
   createNotification,
   getScheduledRequests,
   mockNotificationPermission,
-} from '@dev/testing/expoNotifications';
+} from '@dev/testing/device/expoNotifications';
 
 import { createNotifier } from './notifier';
 

@@ -4,12 +4,12 @@ import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 
 import { createFakeAppLifecycle, createFakeLogger } from '@dev/fakes/fakeSystem';
-import { describePlatform } from '@dev/testing/describePlatform';
+import { describePlatform } from '@dev/testing/device/describePlatform';
 import {
   createLocationObject,
   mockLocationModule,
   runLocationTask,
-} from '@dev/testing/expoLocation';
+} from '@dev/testing/device/expoLocation';
 
 import { createBackgroundUpdates } from './backgroundUpdates';
 

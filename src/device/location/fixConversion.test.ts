@@ -1,7 +1,7 @@
 import type { LocationObjectCoords } from 'expo-location';
 
-import { describePlatform } from '@dev/testing/describePlatform';
-import { createLocationObject } from '@dev/testing/expoLocation';
+import { describePlatform } from '@dev/testing/device/describePlatform';
+import { createLocationObject } from '@dev/testing/device/expoLocation';
 
 import { convertLocations } from './fixConversion';
 

@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 
-import { mockLocationModule, mockLocationPermission } from '@dev/testing/expoLocation';
+import { mockLocationModule, mockLocationPermission } from '@dev/testing/device/expoLocation';
 
 import { getLocationAccess, requestLocationAccess } from './locationAccess';
 

@@ -1,7 +1,7 @@
 import { Accuracy, watchPositionAsync } from 'expo-location';
 
 import { createFakeLogger } from '@dev/fakes/fakeSystem';
-import { createLocationObject } from '@dev/testing/expoLocation';
+import { createLocationObject } from '@dev/testing/device/expoLocation';
 
 import { watchPosition } from './positionWatcher';
 

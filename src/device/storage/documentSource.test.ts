@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 
-import { describePlatform } from '@dev/testing/describePlatform';
+import { describePlatform } from '@dev/testing/device/describePlatform';
 
 import { createDocumentSource } from './documentSource';
 

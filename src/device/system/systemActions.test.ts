@@ -3,7 +3,7 @@ import { openSettings, sendIntent } from 'expo-linking';
 import { Share } from 'react-native';
 
 import { createFakeAppLifecycle, createFakeLogger } from '@dev/fakes/fakeSystem';
-import { describePlatform } from '@dev/testing/describePlatform';
+import { describePlatform } from '@dev/testing/device/describePlatform';
 
 import { createSystemActions } from './systemActions';
 

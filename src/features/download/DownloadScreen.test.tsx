@@ -1,13 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@dev/fakes/fakeServices';
-import {
-  createDiagonalGpx,
-  createOfflineMapDriver,
-  delayTileResponses,
-} from '@dev/testing/offlineMapDriver';
-import { advanceTime, pressControl, renderApp } from '@dev/testing/renderApp';
-import { seedRoute } from '@dev/testing/seedRoute';
+import { createDiagonalGpx } from '@dev/testing/builders/gpx';
+import { advanceTime, pressControl, renderApp } from '@dev/testing/drivers/appDriver';
+import { seedRoute } from '@dev/testing/drivers/importDriver';
+import { createOfflineMapDriver, delayTileResponses } from '@dev/testing/drivers/offlineMapDriver';
 
 async function openSheet({ sideM = 500, freeSpaceBytes = 32e9 } = {}) {
   const fakes = createFakeServices();

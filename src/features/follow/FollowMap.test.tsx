@@ -2,10 +2,11 @@ import { type StyleSpecification, validateStyleMin } from '@maplibre/maplibre-gl
 import { act, screen } from '@testing-library/react-native';
 
 import { createMapStyle } from '@dev/browser/map/mapStyle';
-import { openFollowScreen } from '@dev/testing/followScreenDriver';
-import { measureFeaturesM } from '@dev/testing/mapBuilders';
-import { pressControl } from '@dev/testing/renderApp';
-import { createGpx, createPosition, type Offset } from '@dev/testing/routeBuilders';
+import { createGpx } from '@dev/testing/builders/gpx';
+import { createPosition, type Offset } from '@dev/testing/builders/points';
+import { pressControl } from '@dev/testing/drivers/appDriver';
+import { openFollowScreen } from '@dev/testing/drivers/followScreenDriver';
+import { measureFeaturesM } from '@dev/testing/geoJson';
 
 async function openOnRoute() {
   const app = await openFollowScreen();

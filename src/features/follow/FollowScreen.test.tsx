@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createFakeServices } from '@dev/fakes/fakeServices';
-import { openFollowScreen } from '@dev/testing/followScreenDriver';
-import { advanceTime, pressControl } from '@dev/testing/renderApp';
+import { advanceTime, pressControl } from '@dev/testing/drivers/appDriver';
+import { openFollowScreen } from '@dev/testing/drivers/followScreenDriver';
 import type { LocationAccess } from '@services/locationSource';
 
 function openWithAccess(access: LocationAccess) {

@@ -2,10 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeDocument } from '@dev/fakes/fakeDocumentSource';
 import { createFakeServices } from '@dev/fakes/fakeServices';
-import { createGpxXml, createLineXml, createTrackXml } from '@dev/testing/gpxMarkup';
-import { pickGpxFile } from '@dev/testing/importDriver';
-import { pressControl, renderApp } from '@dev/testing/renderApp';
-import { seedRoute } from '@dev/testing/seedRoute';
+import { createGpxXml, createLineXml, createTrackXml } from '@dev/testing/builders/gpx';
+import { pickGpxFile, pressControl, renderApp } from '@dev/testing/drivers/appDriver';
+import { seedRoute } from '@dev/testing/drivers/importDriver';
 import { createSettingsStore } from '@state/settingsStore';
 
 const ONE_TRACK = createGpxXml(createTrackXml('Ridge', createLineXml(0, 1000)));

@@ -3,9 +3,9 @@ import type * as Linking from 'expo-linking';
 
 import { createFakeDocument } from '@dev/fakes/fakeDocumentSource';
 import { createFakeServices } from '@dev/fakes/fakeServices';
-import { openFollowScreen } from '@dev/testing/followScreenDriver';
-import { createGpxXml, createLineXml, createTrackXml } from '@dev/testing/gpxMarkup';
-import { advanceTime, pressControl, renderApp } from '@dev/testing/renderApp';
+import { createGpxXml, createLineXml, createTrackXml } from '@dev/testing/builders/gpx';
+import { advanceTime, pressControl, renderApp } from '@dev/testing/drivers/appDriver';
+import { openFollowScreen } from '@dev/testing/drivers/followScreenDriver';
 
 import { redirectSystemPath } from './openWith';
 

@@ -1,15 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { relaunchFakeServices, type FakeServices } from '@dev/fakes/fakeServices';
+import { type FakeServices, relaunchFakeServices } from '@dev/fakes/fakeServices';
+import { createPngBytes } from '@dev/fakes/fakeTileSource';
+import { createDiagonalGpx } from '@dev/testing/builders/gpx';
+import { advanceTime, pressControl, renderApp } from '@dev/testing/drivers/appDriver';
 import {
-  createDiagonalGpx,
   createOfflineMapDriver,
-  createPngBytes,
   delayTileResponses,
   downloadRoute,
   launchOfflineMaps,
-} from '@dev/testing/offlineMapDriver';
-import { advanceTime, pressControl, renderApp } from '@dev/testing/renderApp';
+} from '@dev/testing/drivers/offlineMapDriver';
 
 /** Saves two separate areas of 1 kB tiles, lets `prepareFakes` alter the disk, then relaunches. */
 async function openWithAreas(prepareFakes?: (fakes: FakeServices, ridgeAreaId: string) => void) {

@@ -3,10 +3,10 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import type { Units } from '@core/settings/settings';
 import { createFakeServices, relaunchFakeServices } from '@dev/fakes/fakeServices';
-import { advanceTime, pressControl, renderApp } from '@dev/testing/renderApp';
-import { createPosition } from '@dev/testing/routeBuilders';
-import { seedRoute } from '@dev/testing/seedRoute';
-import { TWO_HILL_GPX } from '@dev/testing/twoHillRoute';
+import { createPosition } from '@dev/testing/builders/points';
+import { TWO_HILL_GPX } from '@dev/testing/builders/twoHillRoute';
+import { advanceTime, pressControl, renderApp } from '@dev/testing/drivers/appDriver';
+import { seedRoute } from '@dev/testing/drivers/importDriver';
 import { ELEVATION_AXIS_WIDTHS } from '@ui/chart/ChartAxes';
 
 const PLOT_WIDTH = 300;

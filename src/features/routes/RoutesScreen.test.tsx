@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@dev/fakes/fakeServices';
-import { advanceTime, pressControl, renderApp } from '@dev/testing/renderApp';
-import { createGpx } from '@dev/testing/routeBuilders';
-import { seedRoute } from '@dev/testing/seedRoute';
+import { createGpx } from '@dev/testing/builders/gpx';
+import { advanceTime, pressControl, renderApp } from '@dev/testing/drivers/appDriver';
+import { seedRoute } from '@dev/testing/drivers/importDriver';
 
 const RIDGE_GPX = createGpx(
   [

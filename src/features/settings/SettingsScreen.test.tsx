@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@dev/fakes/fakeServices';
-import { pressControl, renderApp } from '@dev/testing/renderApp';
+import { pressControl, renderApp } from '@dev/testing/drivers/appDriver';
 
 const initialUrl = '/settings';
 

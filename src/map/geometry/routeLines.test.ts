@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
-import { createMapModel, measureLineM } from '@dev/testing/mapBuilders';
-import { createPosition, type Offset } from '@dev/testing/routeBuilders';
+import { createPosition, type Offset } from '@dev/testing/builders/points';
+import { createModel } from '@dev/testing/builders/routes';
+import { measureLineM } from '@dev/testing/geoJson';
 
 import { computeSliceBounds, listGapLines, sliceTrack } from './routeLines';
 
@@ -14,19 +15,19 @@ function measureRoundedM(lines: GeoJSON.Position[][]) {
 }
 
 test('cuts a slice between two points', () => {
-  const model = createMapModel(createNorthwardOffsets([0, 1000]));
+  const model = createModel(createNorthwardOffsets([0, 1000]));
 
   expect(measureRoundedM(sliceTrack(model, 250, 600))).toEqual([350]);
 });
 
 test('splits the track at a gap', () => {
-  const model = createMapModel(createNorthwardOffsets([0, 100, 900, 1200]), { gapIndices: [1] });
+  const model = createModel(createNorthwardOffsets([0, 100, 900, 1200]), { gapIndices: [1] });
 
   expect(measureRoundedM(sliceTrack(model, 0, model.distanceM))).toEqual([100, 300]);
 });
 
 test('lists a gap as a line of its own', () => {
-  const model = createMapModel(createNorthwardOffsets([0, 100, 900, 1200]), { gapIndices: [1] });
+  const model = createModel(createNorthwardOffsets([0, 100, 900, 1200]), { gapIndices: [1] });
 
   expect(measureRoundedM(listGapLines(model))).toEqual([800]);
 });
@@ -48,7 +49,7 @@ test('any slice is as long as the segments in it that are not gaps', () => {
           .map((index) => Math.min(endM, (index + 1) * 1000) - Math.max(startM, index * 1000))
           .reduce((totalM, overlapM) => totalM + Math.max(0, overlapM), 0);
 
-        const lines = sliceTrack(createMapModel(offsets, { gapIndices }), startM, endM);
+        const lines = sliceTrack(createModel(offsets, { gapIndices }), startM, endM);
 
         expect(lines.reduce((totalM, line) => totalM + measureLineM(line), 0)).toBeCloseTo(
           expectedM,
@@ -60,7 +61,7 @@ test('any slice is as long as the segments in it that are not gaps', () => {
 });
 
 test('keeps longitudes continuous across the antimeridian', () => {
-  const model = createMapModel(
+  const model = createModel(
     [
       [-1000, 0],
       [1000, 0],
@@ -74,7 +75,7 @@ test('keeps longitudes continuous across the antimeridian', () => {
 });
 
 test('bounds a slice that lies entirely on a gap', () => {
-  const model = createMapModel(createNorthwardOffsets([0, 1000]), { gapIndices: [0] });
+  const model = createModel(createNorthwardOffsets([0, 1000]), { gapIndices: [0] });
 
   const [, minLat, , maxLat] = computeSliceBounds(model, 200, 700);
 

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { createSegmentIndex } from '@core/geo/segmentIndex';
 import { getPosition } from '@core/route/routePoints';
-import { createMapModel } from '@dev/testing/mapBuilders';
-import { densifyOffsets, type Offset } from '@dev/testing/routeBuilders';
+import { densifyOffsets, type Offset } from '@dev/testing/builders/points';
+import { createModel } from '@dev/testing/builders/routes';
 
 import { thinRoute } from './thinning';
 
@@ -26,7 +26,7 @@ test('keeps every point within 2 m of the thinned line', () => {
 
   fc.assert(
     fc.property(fc.array(step, { minLength: 20, maxLength: 200 }), (steps) => {
-      const model = createMapModel(createWalk(steps));
+      const model = createModel(createWalk(steps));
 
       const segmentIndex = createSegmentIndex(thinRoute(model).points);
 
@@ -40,7 +40,7 @@ test('keeps every point within 2 m of the thinned line', () => {
 });
 
 test('keeps a point about every 100 m of a straight recording', () => {
-  const model = createMapModel(
+  const model = createModel(
     densifyOffsets(
       [
         [0, 0],
@@ -67,7 +67,7 @@ test('keeps a gap at the same distances', () => {
     [0, 852],
   ];
 
-  const { gapIndices, points } = thinRoute(createMapModel(offsets, { gapIndices: [50] }));
+  const { gapIndices, points } = thinRoute(createModel(offsets, { gapIndices: [50] }));
 
   expect(points.cumDistM[gapIndices[0]]).toBeCloseTo(50);
   expect(points.cumDistM[gapIndices[0] + 1]).toBeCloseTo(850);

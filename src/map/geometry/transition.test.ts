@@ -1,4 +1,4 @@
-import { createPosition } from '@dev/testing/routeBuilders';
+import { createPosition } from '@dev/testing/builders/points';
 
 import { chooseTransitionMs } from './transition';
 

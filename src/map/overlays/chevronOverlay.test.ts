@@ -1,6 +1,7 @@
 import type { RouteModel } from '@core/route/routeModel';
-import { createMapModel, parseFeatures } from '@dev/testing/mapBuilders';
-import type { Offset } from '@dev/testing/routeBuilders';
+import type { Offset } from '@dev/testing/builders/points';
+import { createModel } from '@dev/testing/builders/routes';
+import { parseFeatures } from '@dev/testing/geoJson';
 
 import { createChevronOverlay, planChevrons } from './chevronOverlay';
 
@@ -18,25 +19,25 @@ function listBearingsDeg(model: RouteModel, coveredDistanceM: number | null = nu
 }
 
 test('points in the walking direction', () => {
-  expect(listBearingsDeg(createMapModel(NORTHWARD))).toEqual([0]);
+  expect(listBearingsDeg(createModel(NORTHWARD))).toEqual([0]);
 });
 
 test('points the other way on a reversed route', () => {
-  expect(listBearingsDeg(createMapModel(NORTHWARD, { isReversed: true }))).toEqual([180]);
+  expect(listBearingsDeg(createModel(NORTHWARD, { isReversed: true }))).toEqual([180]);
 });
 
 test('points only outward on the overview of an out-and-back', () => {
-  expect(listBearingsDeg(createMapModel(OUT_AND_BACK))).toEqual([0]);
+  expect(listBearingsDeg(createModel(OUT_AND_BACK))).toEqual([0]);
 });
 
 test('points only homeward after the turn of an out-and-back', () => {
-  expect(listBearingsDeg(createMapModel(OUT_AND_BACK), 3100)).toEqual([180]);
+  expect(listBearingsDeg(createModel(OUT_AND_BACK), 3100)).toEqual([180]);
 });
 
 test('draws no chevron on a gap', () => {
-  expect(listBearingsDeg(createMapModel(NORTHWARD, { gapIndices: [0] }))).toEqual([]);
+  expect(listBearingsDeg(createModel(NORTHWARD, { gapIndices: [0] }))).toEqual([]);
 });
 
 test('draws no chevron past the finish', () => {
-  expect(listBearingsDeg(createMapModel(NORTHWARD), 3000)).toEqual([]);
+  expect(listBearingsDeg(createModel(NORTHWARD), 3000)).toEqual([]);
 });

@@ -1,10 +1,11 @@
-import { createMapModel, parseFeatures } from '@dev/testing/mapBuilders';
-import type { Offset } from '@dev/testing/routeBuilders';
+import type { Offset } from '@dev/testing/builders/points';
+import { createModel } from '@dev/testing/builders/routes';
+import { parseFeatures } from '@dev/testing/geoJson';
 
 import { createEndpointOverlay } from './markerOverlays';
 
 function listImages(offsets: Offset[]) {
-  const { geoJson } = createEndpointOverlay(createMapModel(offsets));
+  const { geoJson } = createEndpointOverlay(createModel(offsets));
   return parseFeatures(geoJson).map(({ properties }) => properties.image);
 }
 

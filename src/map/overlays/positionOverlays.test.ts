@@ -1,4 +1,4 @@
-import { measureLineM, parseFeatures } from '@dev/testing/mapBuilders';
+import { measureLineM, parseFeatures } from '@dev/testing/geoJson';
 import { LIGHT_COLORS } from '@ui/tokens';
 
 import {

@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 
-import { createMapModel, measureFeaturesM, parseFeatures } from '@dev/testing/mapBuilders';
-import { densifyOffsets } from '@dev/testing/routeBuilders';
+import { densifyOffsets } from '@dev/testing/builders/points';
+import { createModel } from '@dev/testing/builders/routes';
+import { measureFeaturesM, parseFeatures } from '@dev/testing/geoJson';
 import { LIGHT_COLORS } from '@ui/tokens';
 
 import { createCurrentChunkOverlay, findChunkIndex, serializeChunks } from './progressOverlays';
 
-const OUT_AND_BACK = createMapModel(
+const OUT_AND_BACK = createModel(
   densifyOffsets(
     [
       [0, 0],

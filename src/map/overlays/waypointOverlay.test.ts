@@ -1,6 +1,6 @@
 import type { RouteWaypoint } from '@core/route/waypoints';
-import { parseFeatures } from '@dev/testing/mapBuilders';
-import { createPosition } from '@dev/testing/routeBuilders';
+import { createPosition } from '@dev/testing/builders/points';
+import { parseFeatures } from '@dev/testing/geoJson';
 import { LIGHT_COLORS } from '@ui/tokens';
 
 import { createWaypointOverlay } from './waypointOverlay';

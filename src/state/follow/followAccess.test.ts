@@ -1,9 +1,9 @@
 import {
   createStoreDriver,
-  flushPromises,
   listRunningResources,
   startStoreDriver,
-} from '@dev/testing/follow/storeDriver';
+} from '@dev/testing/drivers/followStoreDriver';
+import { flushPromises } from '@dev/testing/timers';
 
 describe.each(['undetermined', 'denied', 'approximate', 'servicesDisabled'] as const)(
   'location access %s',

@@ -1,10 +1,7 @@
 import type { Settings } from '@core/settings/settings';
-import { createFix } from '@dev/testing/follow/fixBuilders';
-import {
-  createStoreDriver,
-  flushPromises,
-  startStoreDriver,
-} from '@dev/testing/follow/storeDriver';
+import { createFix } from '@dev/testing/builders/fixes';
+import { createStoreDriver, startStoreDriver } from '@dev/testing/drivers/followStoreDriver';
+import { flushPromises } from '@dev/testing/timers';
 
 async function startInBackground(settings: Partial<Settings> = {}) {
   const driver = await startStoreDriver({ backgroundAlerts: true, ...settings });

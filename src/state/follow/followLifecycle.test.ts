@@ -3,11 +3,10 @@ import fc from 'fast-check';
 import type { FakeServices } from '@dev/fakes/fakeServices';
 import {
   createStoreDriver,
-  delayOperation,
-  flushPromises,
   listRunningResources,
   startStoreDriver,
-} from '@dev/testing/follow/storeDriver';
+} from '@dev/testing/drivers/followStoreDriver';
+import { delayOperation, flushPromises } from '@dev/testing/timers';
 
 const ALL_RESOURCES_ON = { backgroundAlerts: true, keepAwake: true };
 

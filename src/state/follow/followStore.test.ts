@@ -1,4 +1,4 @@
-import { startStoreDriver } from '@dev/testing/follow/storeDriver';
+import { startStoreDriver } from '@dev/testing/drivers/followStoreDriver';
 
 test('enters gpsLost 30 s after the last fix', async () => {
   const driver = await startStoreDriver();

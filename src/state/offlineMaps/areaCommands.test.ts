@@ -1,13 +1,13 @@
 import { getTileKey } from '@core/tiles/tileRanges';
 import { relaunchFakeServices } from '@dev/fakes/fakeServices';
+import { createPngBytes } from '@dev/fakes/fakeTileSource';
+import { createDiagonalGpx } from '@dev/testing/builders/gpx';
+import { createPosition } from '@dev/testing/builders/points';
 import {
-  createDiagonalGpx,
-  createPngBytes,
   delayTileResponses,
   downloadRoute,
   launchOfflineMaps,
-} from '@dev/testing/offlineMapDriver';
-import { createPosition } from '@dev/testing/routeBuilders';
+} from '@dev/testing/drivers/offlineMapDriver';
 
 import { selectIsPositionDownloaded } from './selectors';
 

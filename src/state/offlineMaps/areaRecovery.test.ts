@@ -2,13 +2,13 @@ import type { Route } from '@core/route/types';
 import { isCompletePng } from '@core/tiles/tileImage';
 import type { FakeDisk } from '@dev/fakes/fakeDisk';
 import { relaunchFakeServices } from '@dev/fakes/fakeServices';
+import { createDiagonalGpx } from '@dev/testing/builders/gpx';
 import {
-  createDiagonalGpx,
   delayTileResponses,
   downloadRoute,
   launchOfflineMaps,
   type OfflineMapDriver,
-} from '@dev/testing/offlineMapDriver';
+} from '@dev/testing/drivers/offlineMapDriver';
 
 /** Few enough tiles to try a fault at every write. */
 const SMALL_SELECTION = { minZoom: 13, maxZoom: 14 };

@@ -1,11 +1,11 @@
 import { getTileKey } from '@core/tiles/tileRanges';
+import { createPngBytes } from '@dev/fakes/fakeTileSource';
+import { createDiagonalGpx } from '@dev/testing/builders/gpx';
 import {
-  createDiagonalGpx,
-  createPngBytes,
   delayTileResponses,
   downloadRoute,
   launchOfflineMaps,
-} from '@dev/testing/offlineMapDriver';
+} from '@dev/testing/drivers/offlineMapDriver';
 
 /** Returns a download that is about a quarter done, at 20 tiles a second. */
 async function startSlowDownload() {

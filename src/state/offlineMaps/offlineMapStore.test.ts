@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
 import type { Route } from '@core/route/types';
+import { createDiagonalGpx } from '@dev/testing/builders/gpx';
 import {
-  createDiagonalGpx,
   delayTileResponses,
   launchOfflineMaps,
   type OfflineMapDriver,
-} from '@dev/testing/offlineMapDriver';
+} from '@dev/testing/drivers/offlineMapDriver';
 
 import { selectRouteArea } from './selectors';
 

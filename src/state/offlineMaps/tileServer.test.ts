@@ -3,11 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { isAreaActive } from '@core/tiles/offlineArea';
 import { getTileKey } from '@core/tiles/tileRanges';
 import { createFakeServices, relaunchFakeServices } from '@dev/fakes/fakeServices';
-import {
-  createDiagonalGpx,
-  launchOfflineMaps,
-  type OfflineMapDriver,
-} from '@dev/testing/offlineMapDriver';
+import { createDiagonalGpx } from '@dev/testing/builders/gpx';
+import { launchOfflineMaps, type OfflineMapDriver } from '@dev/testing/drivers/offlineMapDriver';
 import { startTileServer, type TileServer } from '@dev/tileServer/tileServer';
 import { createHttpTileSource } from '@device/httpTileSource';
 

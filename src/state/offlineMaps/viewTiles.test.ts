@@ -1,12 +1,12 @@
 import type { BoundingBox } from '@core/geo/types';
 import { computeBoxRanges, getTileKey, listTiles } from '@core/tiles/tileRanges';
+import { createPngBytes } from '@dev/fakes/fakeTileSource';
 import {
-  createPngBytes,
   delayTileResponses,
   downloadRoute,
   launchOfflineMaps,
   type OfflineMapDriver,
-} from '@dev/testing/offlineMapDriver';
+} from '@dev/testing/drivers/offlineMapDriver';
 
 const VIEW: BoundingBox = [9, 47, 9.05, 47.05];
 const OTHER_VIEW: BoundingBox = [10, 47, 10.05, 47.05];

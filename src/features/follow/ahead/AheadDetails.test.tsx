@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Units } from '@core/settings/settings';
-import { openFollowScreen } from '@dev/testing/followScreenDriver';
-import { pressControl } from '@dev/testing/renderApp';
+import { pressControl } from '@dev/testing/drivers/appDriver';
+import { openFollowScreen } from '@dev/testing/drivers/followScreenDriver';
 
 /** The sun sets on the test route at about 19:25 UTC on this date. */
 const MORNING = '2027-06-21T08:00Z';

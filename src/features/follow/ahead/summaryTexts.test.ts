@@ -1,6 +1,6 @@
-import { importModel } from '@dev/testing/modelBuilders';
-import { createGpx } from '@dev/testing/routeBuilders';
-import { TWO_HILL_GPX } from '@dev/testing/twoHillRoute';
+import { createGpx } from '@dev/testing/builders/gpx';
+import { TWO_HILL_GPX } from '@dev/testing/builders/twoHillRoute';
+import { importModel } from '@dev/testing/drivers/importDriver';
 
 import { summarizeAhead } from './summaryTexts';
 

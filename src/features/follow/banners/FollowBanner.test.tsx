@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { createFakeServices } from '@dev/fakes/fakeServices';
-import { openFollowScreen } from '@dev/testing/followScreenDriver';
-import { advanceTime, pressControl } from '@dev/testing/renderApp';
-import { createGpx, type Offset } from '@dev/testing/routeBuilders';
+import { createGpx } from '@dev/testing/builders/gpx';
+import type { Offset } from '@dev/testing/builders/points';
+import { advanceTime, pressControl } from '@dev/testing/drivers/appDriver';
+import { openFollowScreen } from '@dev/testing/drivers/followScreenDriver';
 
 const OFF_ROUTE_OFFSETS: Offset[] = [
   [0, 2000],

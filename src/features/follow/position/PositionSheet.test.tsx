@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Settings } from '@core/settings/settings';
-import { openFollowScreen } from '@dev/testing/followScreenDriver';
-import { advanceTime, pressControl } from '@dev/testing/renderApp';
+import { advanceTime, pressControl } from '@dev/testing/drivers/appDriver';
+import { openFollowScreen } from '@dev/testing/drivers/followScreenDriver';
 
 async function openSheetAtStart(settings: Partial<Settings> = {}) {
   const follow = await openFollowScreen({

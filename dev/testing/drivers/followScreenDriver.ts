@@ -4,12 +4,12 @@ import type { Fix } from '@core/follow/fix';
 import type { Settings } from '@core/settings/settings';
 import { createSettingsStore } from '@state/settingsStore';
 
-import { createFix } from './follow/fixBuilders';
-import { advanceTime, renderApp, type RenderedApp } from './renderApp';
-import { densifyOffsets, type Offset } from './routeBuilders';
-import { seedRoute } from './seedRoute';
-import { TWO_HILL_GPX } from './twoHillRoute';
-import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
+import { advanceTime, renderApp, type RenderedApp } from './appDriver';
+import { seedRoute } from './importDriver';
+import { createFakeServices, type FakeServices } from '../../fakes/fakeServices';
+import { createFix } from '../builders/fixes';
+import { densifyOffsets, type Offset } from '../builders/points';
+import { TWO_HILL_GPX } from '../builders/twoHillRoute';
 
 const WALK_STEP_M = 30;
 

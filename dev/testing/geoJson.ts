@@ -1,23 +1,4 @@
 import { computeDistanceM } from '@core/geo/sphere';
-import type { LatLon } from '@core/geo/types';
-import { computeBoundingBox } from '@core/route/boundingBox';
-import { createRouteModel, type RouteModel } from '@core/route/routeModel';
-import type { Route } from '@core/route/types';
-import { runTaskSync } from '@core/task';
-
-import { createPoints, createRouteRecord, type Offset } from './routeBuilders';
-
-export function createMapModel(
-  offsets: Offset[],
-  { origin, ...overrides }: Partial<Route> & { origin?: LatLon } = {},
-): RouteModel {
-  const points = createPoints(offsets, origin);
-  const bbox = runTaskSync(computeBoundingBox(points));
-  return createRouteModel(createRouteRecord(points, { bbox, ...overrides }), {
-    points,
-    waypoints: [],
-  });
-}
 
 export function parseFeatures(
   geoJson: string,

@@ -1,14 +1,6 @@
 import type { Fix } from '@core/follow/fix';
 
-import { createPosition, type Offset } from '../routeBuilders';
-
-/** Returns the corners of a path written as `eastM,northM` pairs, as in `'0,0 0,500 300,500'`. */
-export function parsePath(path: string): Offset[] {
-  return path.split(' ').map((pair) => {
-    const [eastM, northM] = pair.split(',').map(Number);
-    return [eastM, northM];
-  });
-}
+import { createPosition, type Offset } from './points';
 
 /** Runs north, so that the `eastM` of a position is its cross-track distance. */
 export const STRAIGHT_PATH = '0,0 0,5000';

@@ -1,4 +1,5 @@
-import { createGpx, type Offset } from './routeBuilders';
+import { createGpx } from './gpx';
+import type { Offset } from './points';
 
 /** Due north for 10 km, with climbs from 1 to 3 km (300 m) and from 6 to 8 km (500 m). */
 const CORNERS: Offset[] = [

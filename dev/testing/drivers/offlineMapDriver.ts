@@ -3,13 +3,15 @@ import { createAreaPlanner, DEFAULT_SELECTION } from '@core/tiles/areaPlanner';
 import { getTileKey, listTiles } from '@core/tiles/tileRanges';
 import type { AreaSelection, MapAvailability, OfflineArea } from '@core/tiles/types';
 import type { TileSource } from '@services/tileSource';
-import { createStores, loadStores, type Stores } from '@state/createStores';
+import type { Stores } from '@state/createStores';
 import type { OfflineMapState } from '@state/offlineMaps/offlineMapState';
 import { selectMapAvailability, selectRouteArea } from '@state/offlineMaps/selectors';
 
-import { createGpx } from './routeBuilders';
-import { importGpxText } from './seedRoute';
-import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
+import { importGpxText } from './importDriver';
+import { launchStores } from './launchStores';
+import { createFakeServices, type FakeServices } from '../../fakes/fakeServices';
+import { createDiagonalGpx } from '../builders/gpx';
+import { delayOperation } from '../timers';
 
 /** The app's real stores without its screens, and shortcuts for tests of offline maps. */
 export interface OfflineMapDriver {
@@ -31,24 +33,11 @@ export interface OfflineMapDriver {
   listStoredKeys: () => string[];
 }
 
-/** Returns a route that runs northeast across a square of `sideM`, from `eastM` off the origin. */
-export function createDiagonalGpx({ name = 'Test route', eastM = 0, sideM = 500 } = {}): string {
-  return createGpx(
-    [
-      [eastM, 0],
-      [eastM + sideM, sideM],
-    ],
-    { name },
-  );
-}
-
 export async function launchOfflineMaps(
   fakes = createFakeServices(),
   tileSource: TileSource = fakes.tileSource,
 ): Promise<OfflineMapDriver> {
-  const services = { ...fakes, tileSource };
-  const stores = createStores(services);
-  await loadStores(services, stores);
+  const stores = await launchStores({ ...fakes, tileSource });
   return createOfflineMapDriver({ fakes, stores });
 }
 
@@ -109,17 +98,5 @@ export async function downloadRoute(
 
 /** Makes every later response of the fake tile source take `delayMs`. */
 export function delayTileResponses({ tileSource }: FakeServices, delayMs: number): void {
-  const { createResponse } = tileSource;
-  tileSource.createResponse = async (tile) => {
-    await new Promise((resolve) => setTimeout(resolve, delayMs));
-    return createResponse(tile);
-  };
-}
-
-/** Returns a PNG signature and trailer with padding between: all that the app validates. */
-export function createPngBytes(sizeBytes: number): Uint8Array {
-  const bytes = new Uint8Array(sizeBytes);
-  bytes.set(Buffer.from('89504e470d0a1a0a', 'hex'));
-  bytes.set(Buffer.from('49454e44ae426082', 'hex'), sizeBytes - 8);
-  return bytes;
+  tileSource.createResponse = delayOperation(tileSource.createResponse, delayMs);
 }

@@ -6,11 +6,11 @@ import {
   type FollowEvent,
   reduceFollowSession,
 } from '@core/follow/sessionReducer';
-import { createRouteModel } from '@core/route/routeModel';
 import { DEFAULT_SETTINGS } from '@core/settings/settings';
 
-import { createPoints, createRouteRecord, densifyOffsets, type Offset } from '../routeBuilders';
-import { createFix, createSideOffset, parsePath, STRAIGHT_PATH } from './fixBuilders';
+import { createFix, createSideOffset, STRAIGHT_PATH } from '../builders/fixes';
+import { densifyOffsets, type Offset, parsePath } from '../builders/points';
+import { createModel } from '../builders/routes';
 
 const WALK_STEP_M = 5;
 
@@ -45,14 +45,12 @@ export function createSessionDriver({
   gapIndices = [],
   ...settings
 }: SessionDriverOptions = {}): SessionDriver {
-  const points = createPoints(densifyOffsets(parsePath(path), pointSpacingM));
-  const record = createRouteRecord(points, { gapIndices });
-  const geometry = { points, waypoints: [] };
-  let route = createRouteModel(record, geometry);
+  const routeOffsets = densifyOffsets(parsePath(path), pointSpacingM);
+  let route = createModel(routeOffsets, { gapIndices });
 
   const driver: SessionDriver = {
     nowMs: 0,
-    session: createFollowSession(record.id, 0),
+    session: createFollowSession('route-1', 0),
     history: [],
     alerts: [],
     dispatchEvent(event) {
@@ -74,8 +72,9 @@ export function createSessionDriver({
       driver.dispatchEvent({ type: 'fixes', nowMs: driver.nowMs, fixes });
     },
     sendFixes(crossTracksM, overrides) {
-      for (const offset of crossTracksM.map(createSideOffset))
+      for (const offset of crossTracksM.map(createSideOffset)) {
         driver.sendBatch([offset], overrides);
+      }
     },
     holdPosition(crossTrackM, durationS, overrides) {
       driver.sendFixes(Array<number>(durationS).fill(crossTrackM), overrides);
@@ -86,7 +85,7 @@ export function createSessionDriver({
       }
     },
     reverseRoute() {
-      route = createRouteModel({ ...record, isReversed: !route.isReversed }, geometry);
+      route = createModel(routeOffsets, { gapIndices, isReversed: !route.isReversed });
       driver.dispatchEvent({ type: 'reverse' });
     },
   };

@@ -5,7 +5,8 @@ import { Fragment, type ReactNode } from 'react';
 import { AppProviders } from '@bootstrap/AppProviders';
 import { createStores, loadStores, type Stores } from '@state/createStores';
 
-import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
+import { createFakeDocument } from '../../fakes/fakeDocumentSource';
+import { createFakeServices, type FakeServices } from '../../fakes/fakeServices';
 
 interface RenderAppOptions {
   fakes?: FakeServices;
@@ -27,6 +28,12 @@ export async function advanceTime(durationMs = 0): Promise<void> {
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime();
+}
+
+/** From the Routes screen, opens the file picker and chooses `hike.gpx` with `content`. */
+export async function pickGpxFile(fakes: FakeServices, content: string): Promise<void> {
+  fakes.documentSource.pickResult = createFakeDocument('hike.gpx', content);
+  await pressControl('Import a route');
 }
 
 /** Mounts the real app on `fakes`. Jest's fake timers are on afterwards. */

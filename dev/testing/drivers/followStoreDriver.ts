@@ -1,12 +1,15 @@
 import type { Fix } from '@core/follow/fix';
 import { createRouteModel } from '@core/route/routeModel';
 import type { Settings } from '@core/settings/settings';
-import { createStores, loadStores, type Stores } from '@state/createStores';
+import type { Stores } from '@state/createStores';
 
+import { seedRoute } from './importDriver';
+import { launchStores } from './launchStores';
 import { createFakeServices, type FakeServices } from '../../fakes/fakeServices';
-import { createGpx } from '../routeBuilders';
-import { seedRoute } from '../seedRoute';
-import { createFix, createSideOffset, parsePath, STRAIGHT_PATH } from './fixBuilders';
+import { createFix, createSideOffset, STRAIGHT_PATH } from '../builders/fixes';
+import { createGpx } from '../builders/gpx';
+import { parsePath } from '../builders/points';
+import { flushPromises } from '../timers';
 
 /** The app's stores on the fakes, with no screen mounted. Each action waits for pending promises. */
 interface StoreDriver extends Stores {
@@ -24,10 +27,6 @@ interface StoreDriver extends Stores {
   holdPosition: (crossTrackM: number, durationS: number, overrides?: Partial<Fix>) => Promise<void>;
 }
 
-export async function flushPromises(): Promise<void> {
-  await jest.advanceTimersByTimeAsync(0);
-}
-
 /** Starts following the first stored route, as the Follow screen does. */
 export async function followFirstRoute({ routeStore, followStore }: Stores): Promise<void> {
   const { routes, loadGeometry } = routeStore.getState();
@@ -42,8 +41,7 @@ export async function createStoreDriver(settings: Partial<Settings> = {}): Promi
   jest.useFakeTimers();
   const fakes = createFakeServices();
   const route = await seedRoute(fakes, createGpx(parsePath(STRAIGHT_PATH)));
-  const stores = createStores(fakes);
-  await loadStores(fakes, stores);
+  const stores = await launchStores(fakes);
 
   const driver: StoreDriver = {
     ...stores,
@@ -95,15 +93,4 @@ export function listRunningResources(fakes: FakeServices): string[] {
     watchdog: fakes.notifier.getPendingWatchdog() !== null,
   };
   return Object.entries(isRunningByName).flatMap(([name, isRunning]) => (isRunning ? name : []));
-}
-
-/** Returns a slow `operation`, whose effect happens `delayMs` after the call. */
-export function delayOperation<Args extends unknown[], Value>(
-  operation: (...args: Args) => Promise<Value>,
-  delayMs = 1000,
-): (...args: Args) => Promise<Value> {
-  return async (...args) => {
-    await new Promise((resolve) => setTimeout(resolve, delayMs));
-    return operation(...args);
-  };
 }
