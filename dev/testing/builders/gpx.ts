@@ -47,10 +47,11 @@ export function createGpx(
       createPointXml('wpt', waypoint.offset, `<name>${waypoint.name}</name>`),
     ),
     createTrackXml(name, createPointsXml(offsets)),
+    '</gpx>',
   ].join('\n');
 }
 
-/** Returns a route that runs northeast across a square of `sideM`, from `eastM` off the origin. */
+/** Returns a route without elevation that starts at `eastM` and crosses a square of `sideM`. */
 export function createDiagonalGpx({ name = 'Test route', eastM = 0, sideM = 500 } = {}): string {
   return createGpx(
     [
