@@ -3,7 +3,7 @@ import { interpolate } from '@core/math';
 const SAMPLE_RATE_HZ = 44_100;
 const PEAK_AMPLITUDE = 0.95;
 
-/** The bursts keep time with the three vibration pulses. */
+/** The bursts are synchronized with the three vibration pulses. */
 const BURST_COUNT = 3;
 const BURST_PERIOD_S = 0.65;
 

@@ -21,12 +21,12 @@ export function traceContourLines({
 }: ContourOptions): string {
   const columnCount = Math.ceil(width / cellSize) + 2 * MARGIN_CELLS;
   const rowCount = Math.ceil(height / cellSize) + 2 * MARGIN_CELLS;
-  const toUserUnits = (gridCoordinate: number): number =>
+  const convertToUserUnits = (gridCoordinate: number): number =>
     (gridCoordinate - MARGIN_CELLS) * cellSize;
   const values = Array.from({ length: columnCount * rowCount }, (_, index) =>
     getValue(
-      toUserUnits((index % columnCount) + 0.5),
-      toUserUnits(Math.floor(index / columnCount) + 0.5),
+      convertToUserUnits((index % columnCount) + 0.5),
+      convertToUserUnits(Math.floor(index / columnCount) + 0.5),
     ),
   );
 
@@ -34,7 +34,7 @@ export function traceContourLines({
     .size([columnCount, rowCount])
     .thresholds(levels)(values)
     .flatMap((contour) => contour.coordinates.flat())
-    .map((ring) => removeRedundantVertices(ring).map((vertex) => vertex.map(toUserUnits)))
+    .map((ring) => removeRedundantVertices(ring).map((vertex) => vertex.map(convertToUserUnits)))
     .filter((ring) => ring.length > 4)
     .map(formatSmoothRing)
     .join('');

@@ -12,7 +12,7 @@ import { createRouteRecord } from '../testing/builders/routes';
 import { advanceTime, pressControl } from '../testing/drivers/appDriver';
 import { createWalkStore } from '../walk/walkStore';
 
-/** Follows a straight route, with `fakes` in the place of the phone's own services. */
+/** Follows a straight route, with `fakes` replacing the phone's own services. */
 async function renderDuringFollow() {
   jest.useFakeTimers();
   const fakes = createFakeServices();

@@ -8,7 +8,7 @@ import { useSettings } from '@state/storeHooks';
 import { DARK_THEME } from '@ui/theme';
 import { DARK_COLORS } from '@ui/tokens';
 
-import { getSampleImportPath } from '../fakes/sampleDocuments';
+import { getSampleImportPath } from '../samples/sampleDocuments';
 import { SAMPLE_ROUTES } from '../samples/sampleRoutes';
 import { useWalkDuringFollow } from '../walk/useWalkDuringFollow';
 import { describeWalk, getStrayOffsetM, SPEED_FACTORS } from '../walk/walkControls';

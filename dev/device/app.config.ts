@@ -1,15 +1,13 @@
+// Lets this file import a TypeScript module.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 
-import { version } from '../../package.json';
+import rootConfig from '../../app.config';
 
-/** Only what the dev server needs. The native build comes from the configuration in the root. */
-const config: ExpoConfig = {
-  name: 'Handrail',
-  slug: 'handrail',
-  version,
-  scheme: 'handrail',
-  platforms: ['android', 'ios'],
-  userInterfaceStyle: 'automatic',
-};
+const { name, slug, version, scheme, platforms, userInterfaceStyle } = rootConfig;
+
+/** Only what the dev server needs. The other fields have paths that are relative to the root. */
+const config: ExpoConfig = { name, slug, version, scheme, platforms, userInterfaceStyle };
 
 export default config;

@@ -4,7 +4,7 @@ import { createHttpTileSource } from '@device/httpTileSource';
 import type { LocationSource } from '@services/locationSource';
 import type { Services } from '@services/services';
 
-import { addSampleDocuments } from '../fakes/sampleDocuments';
+import { addSampleDocuments } from '../samples/sampleDocuments';
 import { createWalkCompass, watchWalkFixes } from '../walk/walkSensors';
 import type { WalkStore } from '../walk/walkStore';
 

@@ -29,7 +29,6 @@ export function createFakeDocument(fileName: string, content: string | Uint8Arra
 export interface FakeDocumentSource extends DocumentSource {
   /** The outcome of `pickDocument`: a document, null for cancel, or an error to reject with. */
   pickResult: ExternalDocument | Error | null;
-  pickCount: number;
   /** `openDocument` rejects for any other URI. */
   documentsByUri: Map<string, ExternalDocument>;
 }
@@ -38,11 +37,9 @@ export function createFakeDocumentSource(): FakeDocumentSource {
   let isPickerOpen = false;
   const fake: FakeDocumentSource = {
     pickResult: null,
-    pickCount: 0,
     documentsByUri: new Map(),
     async pickDocument() {
       if (isPickerOpen) throw new Error('pickDocument was called while the picker is open');
-      fake.pickCount += 1;
       isPickerOpen = true;
       const result = await Promise.resolve(fake.pickResult);
       isPickerOpen = false;

@@ -3,8 +3,6 @@ import { useEffect, useId } from 'react';
 import type { MapCamera, MapView, MapViewport, MapViewProps } from '@services/mapView';
 
 interface MapViewRecords {
-  /** The props of every committed render of any map, oldest first. */
-  renderedProps: MapViewProps[];
   /** Every camera that a map was told to apply, oldest first. */
   appliedCameras: MapCamera[];
   /** Returns the props of the map that was mounted last. Throws when none is mounted. */
@@ -39,7 +37,6 @@ function countChangedBytes(previousProps: MapViewProps | undefined, props: MapVi
 
 /** Creates a MapView that draws nothing and records what it is told to draw. */
 export function createFakeMapView(): FakeMapView {
-  const renderedProps: MapViewProps[] = [];
   const appliedCameras: MapCamera[] = [];
   const propsByInstanceId = new Map<string, MapViewProps>();
   let sentByteCount = 0;
@@ -63,7 +60,6 @@ export function createFakeMapView(): FakeMapView {
   function recordRender(instanceId: string, props: MapViewProps): void {
     sentByteCount += countChangedBytes(propsByInstanceId.get(instanceId), props);
     propsByInstanceId.set(instanceId, props);
-    renderedProps.push(props);
   }
 
   function getProps(): MapViewProps {
@@ -73,7 +69,6 @@ export function createFakeMapView(): FakeMapView {
   }
 
   const records: MapViewRecords = {
-    renderedProps,
     appliedCameras,
     getProps,
     getFeatures(overlayId) {

@@ -1,7 +1,7 @@
 import { computeDistanceM } from '@core/geo/sphere';
 import { convertLatToTileY, convertLonToTileX } from '@core/tiles/mercator';
 
-import { SAMPLE_ROUTES } from './sampleRoutes';
+import { LOOP_SAMPLE, NO_ELEVATION_SAMPLE, SAMPLE_ROUTES } from './sampleRoutes';
 import type { SampleTrack } from './sampleTrack';
 import sampleTracks from './sampleTracks.json';
 import { createFakeServices } from '../fakes/fakeServices';
@@ -13,8 +13,7 @@ import { seedRoute } from '../testing/drivers/importDriver';
 
 const terrain = readTerrain();
 const tracks: SampleTrack[] = sampleTracks;
-const [loopTrack, summitTrack] = tracks;
-const [loopSample, , noElevationSample] = SAMPLE_ROUTES;
+const [loopTrack, outAndBackTrack] = tracks;
 
 function listGridPoints({ lat, lon }: SampleTrack) {
   return lat.map((_, index): Point => [
@@ -30,8 +29,8 @@ function isInsideRing([x, y]: Point, ring: Point[]) {
     const start = ring[index - 1];
     const end = ring[index];
     if (start[1] > y === end[1] > y) continue;
-    if (x < start[0] + ((y - start[1]) * (end[0] - start[0])) / (end[1] - start[1]))
-      isInside = !isInside;
+    const crossingX = start[0] + ((y - start[1]) * (end[0] - start[0])) / (end[1] - start[1]);
+    if (x < crossingX) isInside = !isInside;
   }
   return isInside;
 }
@@ -43,13 +42,13 @@ test.each(SAMPLE_ROUTES)('$fileName imports under its title', async ({ title, cr
 });
 
 test('the loop imports 1,200 points with elevation', async () => {
-  const route = await seedRoute(createFakeServices(), loopSample.createGpx());
+  const route = await seedRoute(createFakeServices(), LOOP_SAMPLE.createGpx());
 
   expect(route).toMatchObject({ pointCount: 1200, hasElevation: true });
 });
 
-test('the third sample imports without elevation', async () => {
-  const route = await seedRoute(createFakeServices(), noElevationSample.createGpx());
+test('the sample without `ele` imports without elevation', async () => {
+  const route = await seedRoute(createFakeServices(), NO_ELEVATION_SAMPLE.createGpx());
 
   expect(route.hasElevation).toBe(false);
 });
@@ -64,7 +63,7 @@ test('the loop ends at its start', () => {
 });
 
 test('the out-and-back turns within 10 m of the highest elevation around it', () => {
-  const [x, y] = listGridPoints(summitTrack)[(summitTrack.lat.length - 1) / 2];
+  const [x, y] = listGridPoints(outAndBackTrack)[(outAndBackTrack.lat.length - 1) / 2];
 
   const highestM = Math.max(...sampleSquare(terrain.elevation, [x - 10, y - 10], 1, 21));
 

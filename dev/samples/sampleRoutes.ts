@@ -10,13 +10,14 @@ interface SampleRoute {
   createGpx: () => string;
 }
 
-/** In order: a 1,200-point loop, an out-and-back summit, a walk without elevation, and a trek. */
 export const SAMPLE_ROUTES: SampleRoute[] = sampleTracks.map((track: SampleTrack) => ({
   fileName: `${track.title.toLowerCase().replaceAll(' ', '-')}.gpx`,
   title: track.title,
   description: track.description,
   createGpx: () => formatGpx(track),
 }));
+
+export const [LOOP_SAMPLE, OUT_AND_BACK_SAMPLE, NO_ELEVATION_SAMPLE, TREK_SAMPLE] = SAMPLE_ROUTES;
 
 function formatGpx({ title, waypoints, lat, lon, ele }: SampleTrack): string {
   return [

@@ -15,7 +15,7 @@ export function renderPlainTile(): Promise<Uint8Array> {
   return plainTile;
 }
 
-/** Returns a single-color PNG, as a faulty server sends for any tile and a sound one for open sea. */
+/** Returns a single-color PNG, as OpenTopoMap does for open sea and during a fault. */
 export function renderBlankTile(): Promise<Uint8Array> {
   blankTile ??= sharp({
     create: { width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 3, background: 'white' },

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import type { TileCoordinate } from '@core/tiles/types';
 
 import { TILE_SIZE_PX } from './tileRenderer';
+import type { TileServerOptions } from './tileServer';
 import { drawContourLabels, drawLandmarks } from '../terrain/renderer/labels';
 import { createLineRenderer } from '../terrain/renderer/lines';
 import { renderRelief } from '../terrain/renderer/relief';
@@ -17,6 +18,12 @@ const MAX_CACHED_TILE_COUNT = 2500;
 const terrain = readTerrain();
 const drawLines = createLineRenderer(terrain.lines);
 const cachedTiles = new Map<string, Uint8Array>();
+
+/** Serves the tiles under `TILE_DIRECTORY`, if it is set, and the generated terrain elsewhere. */
+export const TERRAIN_SERVER_OPTIONS: TileServerOptions = {
+  renderTile: renderTerrainTile,
+  tileDirectory: process.env.TILE_DIRECTORY,
+};
 
 /** Renders `tile` as a topographic map of the generated terrain. */
 export async function renderTerrainTile(tile: TileCoordinate): Promise<Uint8Array> {

@@ -1,3 +1,4 @@
+import { getTileKey } from '@core/tiles/tileRanges';
 import type { TileCoordinate } from '@core/tiles/types';
 
 import { renderBlankTile } from './plainTiles';
@@ -27,7 +28,7 @@ function createPngReply(body: Uint8Array): HttpReply {
   return { status: 200, contentType: 'image/png', body };
 }
 
-/** Chooses between the rendered tile and the failure that is switched on. */
+/** Chooses between the rendered tile and the configured failure. */
 export function createTileResponder(renderTile: TileRenderer): TileResponder {
   let faults = NO_FAULTS;
   const refusedTileKeys = new Set<string>();
@@ -38,7 +39,7 @@ export function createTileResponder(renderTile: TileRenderer): TileResponder {
   }
 
   async function refuseFirstRequest(tile: TileCoordinate): Promise<HttpReply> {
-    const tileKey = `${tile.z}/${tile.x}/${tile.y}`;
+    const tileKey = getTileKey(tile);
     if (refusedTileKeys.has(tileKey)) return createPngReply(await renderTile(tile));
     refusedTileKeys.add(tileKey);
     return createTextReply(404, 'Not Found');

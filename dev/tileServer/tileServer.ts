@@ -19,9 +19,7 @@ import {
 /** Deepest zoom whose x and y fit JavaScript's 32-bit shift operators. */
 const MAX_ZOOM = 30;
 
-interface TileServerOptions {
-  /** Defaults to a free port. */
-  port?: number;
+export interface TileServerOptions {
   /** Defaults to loopback. */
   host?: string;
   /** Defaults to `renderPlainTile`. */
@@ -51,8 +49,8 @@ export interface TileServer {
   close: () => Promise<void>;
 }
 
+/** Listens on a free port. */
 export async function startTileServer({
-  port = 0,
   host = '127.0.0.1',
   renderTile = renderPlainTile,
   tileDirectory,
@@ -89,12 +87,12 @@ export async function startTileServer({
       .catch((error: unknown) => createTextReply(500, String(error)))
       .then((reply) => sendReply(response, reply));
   });
-  await once(server.listen(port, host), 'listening');
-  const boundPort = getBoundPort(server);
-  const origin = `http://${host}:${boundPort}`;
+  await once(server.listen(0, host), 'listening');
+  const port = getBoundPort(server);
+  const origin = `http://${host}:${port}`;
 
   return {
-    port: boundPort,
+    port,
     origin,
     urlTemplate: `${origin}/{z}/{x}/{y}.png`,
     setFaults: responder.setFaults,

@@ -5,7 +5,7 @@ import { findFloorIndex } from '@core/math';
 import type { RouteModel } from '@core/route/routeModel';
 import { interpolatePosition } from '@core/route/routePoints';
 
-/** Half the length of route over which the course is measured, which evens out track jitter. */
+/** Half the length of route over which the course is measured, which smooths track jitter. */
 const COURSE_BASELINE_M = 15;
 const STRAY_BEARING_STEP_DEG = 10;
 

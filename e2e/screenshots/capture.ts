@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { expect, type FrameLocator, type Page } from '@playwright/test';
 
+import { TERRAIN_SERVER_OPTIONS } from '@dev/tileServer/terrainTiles';
 import type { TileServer } from '@dev/tileServer/tileServer';
 
 import { test as appTest } from '../support/fixtures';
@@ -14,7 +15,7 @@ export const LONG_ROUTE_NAME =
 /** Longer than the app's transitions. */
 const ANIMATION_MS = 500;
 /** Longer than the debounce with which the map shows new tiles. */
-const TILE_QUIET_PERIOD_MS = 1500;
+const TILE_IDLE_PERIOD_MS = 1500;
 
 interface CaptureOptions {
   /** Set it while a download runs, when requests never stop. */
@@ -27,7 +28,7 @@ interface CaptureOptions {
  */
 type CaptureScreen = (name: string, options?: CaptureOptions) => Promise<void>;
 
-/** Returns a function that resolves once no tile has been in flight for `TILE_QUIET_PERIOD_MS`. */
+/** Returns a function that resolves once no tile has been in flight for `TILE_IDLE_PERIOD_MS`. */
 function createTileWaiter(page: Page, { origin }: TileServer) {
   const responses: Promise<unknown>[] = [];
   page.on('request', (request) => {
@@ -37,12 +38,12 @@ function createTileWaiter(page: Page, { origin }: TileServer) {
   return async () => {
     do {
       await Promise.all(responses.splice(0));
-      await sleep(TILE_QUIET_PERIOD_MS);
+      await sleep(TILE_IDLE_PERIOD_MS);
     } while (responses.length > 0);
   };
 }
 
-async function waitForStillFrame(app: FrameLocator) {
+async function waitForAnimations(app: FrameLocator) {
   await sleep(ANIMATION_MS);
   await expect(app.locator('[data-testid=map]:not([data-idle=true]):visible')).toHaveCount(0);
 }
@@ -63,11 +64,13 @@ function renameNewestRoute(page: Page, name: string) {
 }
 
 export const test = appTest.extend<{ captureScreen: CaptureScreen }>({
+  tileServerOptions: TERRAIN_SERVER_OPTIONS,
+
   async captureScreen({ page, app, simulator, tileServer }, provide, { project, tags }) {
     const waitForTiles = createTileWaiter(page, tileServer);
 
     async function writeScreenshot(fileName: string) {
-      await waitForStillFrame(app);
+      await waitForAnimations(app);
       await page.screenshot({
         path: path.join(PROJECT_DIRECTORY, 'screenshots', project.name, `${fileName}.png`),
         style: '#panel { display: none }',

@@ -1,11 +1,21 @@
 import { test as baseTest, expect, type FrameLocator, type Page } from '@playwright/test';
 
-import { renderTerrainTile } from '@dev/tileServer/terrainTiles';
-import { startTileServer, type TileServer } from '@dev/tileServer/tileServer';
+import {
+  startTileServer,
+  type TileServer,
+  type TileServerOptions,
+} from '@dev/tileServer/tileServer';
 
 import { createSimulatorDriver, type SimulatorDriver } from './simulatorDriver';
 
 const START_TIME = '2027-06-12T09:41:00+02:00';
+
+interface Options {
+  /** Matches the console errors and uncaught exceptions that do not fail the test. */
+  expectedError: RegExp | null;
+  /** The default serves plain tiles, whose rendering takes no CPU time from the browser. */
+  tileServerOptions: TileServerOptions;
+}
 
 interface Fixtures {
   /** This test's own server, so that its faults and its request log affect no other test. */
@@ -27,15 +37,12 @@ function collectErrors(page: Page): string[] {
   return errors;
 }
 
-export const test = baseTest.extend<Fixtures & { expectedError: RegExp | null }>({
+export const test = baseTest.extend<Fixtures & Options>({
   expectedError: [null, { option: true }],
+  tileServerOptions: [{}, { option: true }],
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
-  async tileServer({}, provide) {
-    const tileServer = await startTileServer({
-      renderTile: renderTerrainTile,
-      tileDirectory: process.env.TILE_DIRECTORY,
-    });
+  async tileServer({ tileServerOptions }, provide) {
+    const tileServer = await startTileServer(tileServerOptions);
     await provide(tileServer);
     await tileServer.close();
   },

@@ -25,6 +25,8 @@ export const sharedConfig = defineConfig({
   timeout: 360_000,
   expect: { timeout: 30_000 },
   fullyParallel: true,
+  // Chromium's software WebGL uses several cores, and a container can report those of its host.
+  workers: 1,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   outputDir: path.join(PROJECT_DIRECTORY, 'test-results'),

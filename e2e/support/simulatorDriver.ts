@@ -3,10 +3,11 @@ import type { Page } from '@playwright/test';
 import { interpolate } from '@core/math';
 import type { Settings } from '@core/settings/settings';
 import type { PhoneEvent, PhoneState } from '@dev/browser/phoneStore';
-import { getSampleImportPath } from '@dev/fakes/sampleDocuments';
-import { SAMPLE_ROUTES } from '@dev/samples/sampleRoutes';
+import { getSampleImportPath } from '@dev/samples/sampleDocuments';
+import { LOOP_SAMPLE } from '@dev/samples/sampleRoutes';
 import { FIX_INTERVAL_MS, type WalkOptions } from '@dev/walk/walkStore';
 
+import { getButton, pressButton } from './appControls';
 import type { PickedFile } from './pickedFile';
 
 /** A dev server builds the bundle during the first launch. */
@@ -14,7 +15,7 @@ const LAUNCH_TIMEOUT_MS = 120_000;
 const DOWNLOAD_TIMEOUT_MS = 240_000;
 
 const WALK_STEP_M = 30;
-/** Long enough for the app to tell the passes of an overlapping route apart, and for an arrival. */
+/** Enough for the app to distinguish the passes of an overlapping route, and for an arrival. */
 const APPROACH_DISTANCE_M = 240;
 /** The app needs three consecutive fixes to change its state. */
 const STATE_CHANGE_FIX_COUNT = 3;
@@ -38,7 +39,7 @@ function createPhoneDriver(page: Page) {
 
 function createAppDriver(page: Page) {
   const app = page.frameLocator('iframe');
-  const startButton = app.getByRole('button', { name: 'Start following' });
+  const startButton = getButton(app, 'Start following');
 
   async function waitForLaunch() {
     await page
@@ -53,19 +54,19 @@ function createAppDriver(page: Page) {
 
   async function pickFile(file: string | PickedFile) {
     const fileChooser = page.waitForEvent('filechooser');
-    await app.getByRole('button', { name: 'Import a route' }).click();
+    await pressButton(app, 'Import a route');
     await (await fileChooser).setFiles(file);
   }
 
   async function saveRoute() {
-    await app.getByRole('button', { name: 'Save route' }).click();
+    await pressButton(app, 'Save route');
     await startButton.waitFor();
     return page.evaluate(() => window.simulator.appStores.routeStore.getState().routes[0].id);
   }
 
   async function startDownload() {
-    await app.getByRole('button', { name: 'Download map for offline' }).click();
-    await app.getByRole('button', { name: 'Start', exact: true }).click();
+    await pressButton(app, 'Download map for offline');
+    await pressButton(app, 'Start');
   }
 
   return {
@@ -85,9 +86,9 @@ function createAppDriver(page: Page) {
         patch,
       ),
     /** Stops at the import screen. */
-    openSample: (sample = SAMPLE_ROUTES[0]) => openPath(getSampleImportPath(sample.fileName)),
+    openSample: (sample = LOOP_SAMPLE) => openPath(getSampleImportPath(sample.fileName)),
     /** Ends on Route Detail, and resolves to the route's id. */
-    async importSample(sample = SAMPLE_ROUTES[0]) {
+    async importSample(sample = LOOP_SAMPLE) {
       await openPath(getSampleImportPath(sample.fileName));
       return saveRoute();
     },
@@ -101,12 +102,12 @@ function createAppDriver(page: Page) {
     /** Starts and ends on Route Detail. */
     async downloadMap() {
       await startDownload();
-      await app.getByRole('button', { name: 'Done' }).click({ timeout: DOWNLOAD_TIMEOUT_MS });
+      await getButton(app, 'Done').click({ timeout: DOWNLOAD_TIMEOUT_MS });
     },
     /** From Route Detail, opens Follow. Declines the download if it is offered. */
     async startFollowing() {
-      const declineButton = app.getByRole('button', { name: 'Follow anyway' });
-      const stopButton = app.getByRole('button', { name: 'Stop' }).first();
+      const declineButton = getButton(app, 'Follow anyway');
+      const stopButton = getButton(app, 'Stop');
       await startButton.click();
       await declineButton.or(stopButton).waitFor();
       if (await declineButton.isVisible()) await declineButton.click();
@@ -126,8 +127,8 @@ function createWalkDriver(page: Page) {
     await page.clock.fastForward(FIX_INTERVAL_MS);
   }
 
-  /** Waits for Follow to start. */
-  async function getRouteDistanceM() {
+  /** Waits for Follow to start, and resolves to the length of its route. */
+  async function waitForRouteDistanceM() {
     const distanceHandle = await page.waitForFunction(
       () => window.simulator.walkStore.getState().route?.points.cumDistM.at(-1) ?? 0,
     );
@@ -135,7 +136,7 @@ function createWalkDriver(page: Page) {
   }
 
   async function walkBetween(startM: number, endM: number) {
-    await getRouteDistanceM();
+    await waitForRouteDistanceM();
     const stepCount = Math.max(1, Math.ceil(Math.abs(endM - startM) / WALK_STEP_M));
     for (let step = 0; step <= stepCount; step += 1) {
       const distanceAlongM = interpolate(startM, endM, step / stepCount);
@@ -144,7 +145,7 @@ function createWalkDriver(page: Page) {
   }
 
   async function leaveRoute(offsetM: number) {
-    await getRouteDistanceM();
+    await waitForRouteDistanceM();
     await page.evaluate(
       (value) => window.simulator.walkStore.getState().leaveRoute(value),
       offsetM,
@@ -157,9 +158,9 @@ function createWalkDriver(page: Page) {
     walkBetween,
     leaveRoute,
     rejoinRoute: () => emitFix({ offsetM: 0, targetOffsetM: 0 }),
-    /** Walks the last stretch up to `distanceAlongM`. Infinity is the end of the route. */
+    /** Walks `APPROACH_DISTANCE_M` up to `distanceAlongM`. Infinity is the end of the route. */
     async placeWalker(distanceAlongM: number) {
-      const endM = Math.min(distanceAlongM, await getRouteDistanceM());
+      const endM = Math.min(distanceAlongM, await waitForRouteDistanceM());
       await walkBetween(Math.max(0, endM - APPROACH_DISTANCE_M), endM);
     },
   };

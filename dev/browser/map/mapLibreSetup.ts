@@ -2,8 +2,7 @@ import { addProtocol, setWorkerUrl } from 'maplibre-gl';
 
 import type { FileStore } from '@services/fileStore';
 
-/** The scheme of the URIs that the browser's FileStore returns. */
-const FILE_SCHEME = 'stored';
+import { FILE_SCHEME } from '../services/browserStorage';
 
 export function configureMapLibre(fileStore: FileStore): void {
   // Metro emits no worker, so it is served as a static file.

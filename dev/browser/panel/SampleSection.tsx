@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Section } from './controls';
-import { getSampleImportPath } from '../../fakes/sampleDocuments';
+import { getSampleImportPath } from '../../samples/sampleDocuments';
 import { SAMPLE_ROUTES } from '../../samples/sampleRoutes';
 import { HostIcon } from '../HostIcon';
 

@@ -16,7 +16,7 @@ import {
 } from './browserSystem';
 import { createBrowserTileSource } from './browserTileSource';
 import { version } from '../../../package.json';
-import { addSampleDocuments } from '../../fakes/sampleDocuments';
+import { addSampleDocuments } from '../../samples/sampleDocuments';
 import { createWalkCompass } from '../../walk/walkSensors';
 import { createBrowserMapView } from '../map/BrowserMapView';
 import type { PhoneStore } from '../phoneStore';

@@ -8,6 +8,9 @@ import type { FakeFile } from '../../fakes/fakeDisk';
 import { toAsync } from '../../fakes/toAsync';
 import type { PhoneStore } from '../phoneStore';
 
+/** The scheme of the URIs that `getUri` returns. */
+export const FILE_SCHEME = 'stored';
+
 const files = createStore('handrail', 'files');
 
 function assertFreeSpace(phoneStore: PhoneStore, sizeBytes: number): void {
@@ -50,7 +53,7 @@ export function createBrowserFileStore(phoneStore: PhoneStore): FileStore {
     },
     listDirectory: async (path) => listDirectoryEntries(await listFilePaths(path), path),
     getFreeSpaceBytes: () => phoneStore.getState().freeSpaceBytes,
-    getUri: (path) => `stored://${path}`,
+    getUri: (path) => `${FILE_SCHEME}://${path}`,
   };
 }
 

@@ -30,7 +30,7 @@ interface SearchNode {
 }
 
 export interface PathNetwork {
-  /** Every stretch of every path, once. */
+  /** The segments of all paths, without duplicates. */
   lines: MapLine[];
   /** Adds a low-cost path from `start` to `end` to `lines`, and returns its points. */
   addPath: (kind: PathKind, start: Point, end: Point, avoidedPoints?: Point[]) => Point[];
@@ -71,21 +71,22 @@ export function createPathNetwork(grid: Grid, computeStepCost: CostFunction): Pa
       }
     }
     if (maxDetourCells < grid.size) return findPath(request, 2 * maxDetourCells);
-    throw new Error(`no ${kind} connects start ${start.join()} to end ${end.join()}`);
+    throw new Error(`No ${kind} connects start ${start.join()} to end ${end.join()}`);
   }
 
   function addPath(kind: PathKind, start: Point, end: Point, avoidedPoints: Point[] = []): Point[] {
     const avoidedCells = new Set<number>();
-    for (const point of avoidedPoints)
+    for (const point of avoidedPoints) {
       visitDisk(grid, point, AVOIDANCE_RADIUS_CELLS, (index) => avoidedCells.add(index));
+    }
     const points = findPath(
       { kind, start, end, avoidedCells },
       1.3 * computeDistanceCells(start, end) + 10,
     );
     let line: MapLine | null = null;
-    for (let position = 1; position < points.length; position += 1) {
-      const fromIndex = getCellIndex(grid, ...points[position - 1]);
-      const toIndex = getCellIndex(grid, ...points[position]);
+    for (let pointIndex = 1; pointIndex < points.length; pointIndex += 1) {
+      const fromIndex = getCellIndex(grid, ...points[pointIndex - 1]);
+      const toIndex = getCellIndex(grid, ...points[pointIndex]);
       if (linkedCells.get(fromIndex)?.includes(toIndex)) {
         line = null;
         continue;
@@ -93,10 +94,10 @@ export function createPathNetwork(grid: Grid, computeStepCost: CostFunction): Pa
       linkedCells.set(fromIndex, [...(linkedCells.get(fromIndex) ?? []), toIndex]);
       linkedCells.set(toIndex, [...(linkedCells.get(toIndex) ?? []), fromIndex]);
       if (!line) {
-        line = { kind, points: [points[position - 1]] };
+        line = { kind, points: [points[pointIndex - 1]] };
         lines.push(line);
       }
-      line.points.push(points[position]);
+      line.points.push(points[pointIndex]);
     }
     return points;
   }

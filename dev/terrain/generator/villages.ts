@@ -13,10 +13,10 @@ const LANE_ATTEMPT_COUNT = 9;
 const MAX_LANE_OFFSET_CELLS = 6;
 const MAX_LANE_RISE_M = 35;
 
-/** Least distance from the center of a house to a road, a stream or another house. */
+/** Minimum distance from the center of a building to a road, a stream or another building. */
 const BUILDING_CLEARANCE_CELLS = 0.33;
 
-/** Branches side streets from the road through each of `villages`, onto dry and gentle ground. */
+/** Branches lanes from the road through each of `villages`, onto dry ground of low grade. */
 export function addLanes(
   network: PathNetwork,
   villages: Point[],
@@ -33,17 +33,17 @@ export function addLanes(
     for (let attempt = 0; attempt < LANE_ATTEMPT_COUNT; attempt += 1) {
       const start = junctions[attempt % junctions.length];
       const end: Point = [start[0] + getOffset(), start[1] + getOffset()];
-      const isGentle =
+      const isLowGrade =
         getCellValue(elevation, ...end) - getCellValue(elevation, ...start) < MAX_LANE_RISE_M;
       const isDry =
         findMaximumInDisk(waterMask, getCellIndex(waterMask, ...end), MAX_LANE_OFFSET_CELLS) < 0;
       const isOffRoad = roadPoints.every((point) => computeDistanceCells(point, end) > 2);
-      if (isGentle && isDry && isOffRoad) network.addPath('lane', start, end);
+      if (isLowGrade && isDry && isOffRoad) network.addPath('lane', start, end);
     }
   }
 }
 
-/** Lines the roads and lanes among `lines` with houses, densest at the centers of `villages`. */
+/** Returns buildings along the roads and lanes of `lines`, densest in `villages`. */
 export function createBuildings(lines: MapLine[], villages: Point[]): MapLine[] {
   const getRandom = createSeededRandom(5);
   const buildings: MapLine[] = [];
@@ -67,7 +67,7 @@ export function createBuildings(lines: MapLine[], villages: Point[]): MapLine[] 
   return removeCollisions(buildings, lines);
 }
 
-/** Returns the ridge line of a house that is parallel to the road from `start` to `end`. */
+/** Returns the ridge line of a building that is parallel to the road from `start` to `end`. */
 function createBuilding(start: Point, end: Point, setbackM: number, lengthM: number): MapLine {
   const angleRad = Math.atan2(end[1] - start[1], end[0] - start[0]);
   const alongX = Math.cos(angleRad) / CELL_SIZE_M;

@@ -99,9 +99,9 @@ export function traceWatercourses(grid: Grid, { receivers, catchmentsKm2 }: Drai
       for (let index = indices[1]; inflowCounts[index] === 1; index = receivers[index]) {
         indices.push(receivers[index]);
       }
-      // Every other cell is enough, and hides the staircase of the grid.
+      // Every other cell is enough, and reduces the aliasing of the grid.
       const points = indices
-        .filter((_, position) => position % 2 === 0 || position === indices.length - 1)
+        .filter((_, pointIndex) => pointIndex % 2 === 0 || pointIndex === indices.length - 1)
         .map((index) => unwrapPoint(getCellPoint(grid, index), getCellPoint(grid, startIndex)));
       return { kind, points };
     });

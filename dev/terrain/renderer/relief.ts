@@ -32,8 +32,9 @@ export function getContourIntervalM(zoom: number): number {
 export function renderRelief(surface: Surface, { zoom, cellsPerPixel }: Viewport): Uint8Array {
   const colors = new Float32Array(3 * surface.elevationsM.length);
   paintLandCover(colors, surface, cellsPerPixel);
-  if (zoom >= MIN_CONTOUR_ZOOM)
+  if (zoom >= MIN_CONTOUR_ZOOM) {
     paintContours(colors, surface, cellsPerPixel * CELL_SIZE_M, getContourIntervalM(zoom));
+  }
   paintShading(colors, surface, cellsPerPixel);
   return extractTilePixels(colors);
 }

@@ -15,7 +15,7 @@ export interface Viewport {
 }
 
 export function createViewport({ z, x, y }: TileCoordinate): Viewport {
-  // Shrinking the sheet below one tile would make it wallpaper, so overviews keep a fixed scale.
+  // A sheet smaller than one tile would repeat visibly, so lower zooms keep a fixed scale.
   const tilesPerSheet = z < SHEET_TILE.z ? 2 : 2 ** (z - SHEET_TILE.z);
   const tileSizeCells = SHEET_SIZE_CELLS / tilesPerSheet;
   return {

@@ -1,13 +1,13 @@
 import type { DocumentSource } from '@services/documentSource';
 
-import { createFakeDocument } from './fakeDocumentSource';
-import { SAMPLE_ROUTES } from '../samples/sampleRoutes';
+import { SAMPLE_ROUTES } from './sampleRoutes';
+import { createFakeDocument } from '../fakes/fakeDocumentSource';
 
 function getSampleUri(fileName: string): string {
   return `content://samples/${fileName}`;
 }
 
-/** Returns the path at which the app lands when the sample is opened with "Open with Handrail". */
+/** Returns the path that "Open with Handrail" navigates to for the sample `fileName`. */
 export function getSampleImportPath(fileName: string): string {
   return `/import?uri=${encodeURIComponent(getSampleUri(fileName))}`;
 }
