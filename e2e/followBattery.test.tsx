@@ -68,17 +68,23 @@ test('an hour at rest in Battery saver renders nothing, although both sensors ji
   expect(onRender).not.toHaveBeenCalled();
 });
 
-test('an hour of walking never recomputes the chart, and requests no tile until Stop', async () => {
+test('an hour of walking repeats no chart computation and requests no tile', async () => {
   const createProfileDrawing = jest.spyOn(profileDrawing, 'createProfileDrawing');
   const { fakes } = await openProfiledScreen();
   expect(createProfileDrawing).toHaveBeenCalled();
   createProfileDrawing.mockClear();
 
   for (const offset of WALK_OFFSETS) await emitSaverFix(fakes, offset);
+
   expect(createProfileDrawing).not.toHaveBeenCalled();
   expect(fakes.tileSource.requestedTiles).toEqual([]);
+});
+
+test('tile requests resume on Stop', async () => {
+  const { fakes } = await openProfiledScreen();
 
   await pressControl('Stop');
   await advanceTime(SAVER_INTERVAL_MS);
+
   expect(fakes.tileSource.requestedTiles).not.toHaveLength(0);
 });

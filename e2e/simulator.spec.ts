@@ -1,28 +1,26 @@
 import { expect } from '@playwright/test';
 
-import { SAMPLE_ROUTES } from '@dev/samples/sampleRoutes';
+import { LOOP_SAMPLE } from '@dev/samples/sampleRoutes';
 
 import { test } from './support/fixtures';
 import { createPickedFile } from './support/pickedFile';
 
-const [SAMPLE] = SAMPLE_ROUTES;
-
 test('a picked file is still saved after a reload', async ({ app, simulator }) => {
-  await simulator.importFile(createPickedFile(SAMPLE.fileName, SAMPLE.createGpx()));
+  await simulator.importFile(createPickedFile(LOOP_SAMPLE.fileName, LOOP_SAMPLE.createGpx()));
 
   await simulator.relaunchApp();
 
-  await expect(app.getByText(SAMPLE.title)).toBeVisible();
+  await expect(app.getByText(LOOP_SAMPLE.title)).toBeVisible();
 });
 
 test('in a narrow window the panel opens from its handle', async ({ page, app }) => {
-  const sampleButton = page.getByRole('button', { name: SAMPLE.title });
+  const sampleButton = page.getByRole('button', { name: LOOP_SAMPLE.title });
   await expect(sampleButton).toBeHidden();
 
   await page.getByRole('button', { name: 'Simulator' }).click();
   await sampleButton.click();
 
-  await expect(app.getByRole('textbox', { name: 'Route name' })).toHaveValue(SAMPLE.title);
+  await expect(app.getByRole('textbox', { name: 'Route name' })).toHaveValue(LOOP_SAMPLE.title);
 });
 
 test.describe('in a wide window', () => {

@@ -1,22 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@dev/fakes/fakeServices';
-import { createGpx } from '@dev/testing/builders/gpx';
+import { createDiagonalGpx } from '@dev/testing/builders/gpx';
 import { pressControl, renderApp } from '@dev/testing/drivers/appDriver';
 import { seedRoute } from '@dev/testing/drivers/importDriver';
 
 test('acceptance check 4: a route without elevation shows the message and a blank ascent', async () => {
   const fakes = createFakeServices();
-  await seedRoute(
-    fakes,
-    createGpx(
-      [
-        [0, 0],
-        [0, 4000],
-      ],
-      { name: 'Lake shore' },
-    ),
-  );
+  await seedRoute(fakes, createDiagonalGpx({ name: 'Lake shore' }));
   await renderApp({ fakes });
 
   await pressControl(/^Lake shore/);

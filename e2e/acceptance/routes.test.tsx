@@ -1,23 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@dev/fakes/fakeServices';
-import { createGpx } from '@dev/testing/builders/gpx';
+import { createDiagonalGpx } from '@dev/testing/builders/gpx';
 import { advanceTime, pressControl, renderApp } from '@dev/testing/drivers/appDriver';
 import { seedRoute } from '@dev/testing/drivers/importDriver';
 
 /** Downloads the map of a route through the screens, then opens the route's delete dialog. */
 async function openDeleteDialog() {
   const fakes = createFakeServices();
-  await seedRoute(
-    fakes,
-    createGpx(
-      [
-        [0, 0],
-        [500, 500],
-      ],
-      { name: 'Ridge' },
-    ),
-  );
+  await seedRoute(fakes, createDiagonalGpx({ name: 'Ridge' }));
   await renderApp({ fakes });
   for (const name of ['Ridge', 'Download map for offline', 'Start', 'Done', 'Delete']) {
     await pressControl(name);

@@ -1,6 +1,11 @@
 import { expect } from '@playwright/test';
 
-import { createGpx } from '@dev/testing/builders/gpx';
+import {
+  createGpx,
+  createGpxXml,
+  createPointsXml,
+  createTrackXml,
+} from '@dev/testing/builders/gpx';
 import { densifyOffsets, type Offset } from '@dev/testing/builders/points';
 
 import { LONG_ROUTE_NAME, test } from './capture';
@@ -29,9 +34,8 @@ const REFUSED_FILES = [
   { state: 'too-large', text: ' '.repeat(21 * 2 ** 20), message: 'larger than 20 MB' },
 ];
 
-function createTrackXml(name: string, corners: Offset[]) {
-  const gpx = createGpx(densifyOffsets(corners, 25), { name });
-  return gpx.slice(gpx.indexOf('<trk>'), gpx.indexOf('</gpx>'));
+function createStageXml(name: string, corners: Offset[]) {
+  return createTrackXml(name, createPointsXml(densifyOffsets(corners, 25)));
 }
 
 test('Import preview', { tag: '@main' }, async ({ app, simulator, captureScreen }) => {
@@ -60,23 +64,27 @@ test('Import reading', async ({ page, app, simulator, captureScreen }) => {
 
 test('Import of several tracks', async ({ app, simulator, captureScreen }) => {
   const tracks = [
-    createTrackXml('Up the valley', OUTBOUND_CORNERS),
-    createTrackXml('Along the ridge', RIDGE_CORNERS),
+    createStageXml('Up the valley', OUTBOUND_CORNERS),
+    createStageXml('Along the ridge', RIDGE_CORNERS),
   ];
-  await simulator.pickFile(createPickedFile('hut-to-hut.gpx', `<gpx>${tracks.join('')}</gpx>`));
+  await simulator.pickFile(createPickedFile('hut-to-hut.gpx', createGpxXml(...tracks)));
 
-  await app.getByText('Along the ridge').scrollIntoViewIfNeeded();
+  const trackRow = app.getByText('Along the ridge');
+  await trackRow.scrollIntoViewIfNeeded();
+  await expect(trackRow).toBeInViewport();
   await captureScreen('import-several-tracks');
 });
 
 test('Import with a gap and a skipped point', async ({ app, simulator, captureScreen }) => {
   const tracks = [
-    createTrackXml('Along the ridge', RIDGE_CORNERS).replace(/lat="[^"]*"/, 'lat="unknown"'),
-    createTrackXml('Down to the lake', DESCENT_CORNERS),
+    createStageXml('Along the ridge', RIDGE_CORNERS).replace(/lat="[^"]*"/, 'lat="unknown"'),
+    createStageXml('Down to the lake', DESCENT_CORNERS),
   ];
-  await simulator.pickFile(createPickedFile('hut-to-hut.gpx', `<gpx>${tracks.join('')}</gpx>`));
+  await simulator.pickFile(createPickedFile('hut-to-hut.gpx', createGpxXml(...tracks)));
 
-  await app.getByText('Points with no usable position').scrollIntoViewIfNeeded();
+  const notice = app.getByText('Points with no usable position');
+  await notice.scrollIntoViewIfNeeded();
+  await expect(notice).toBeInViewport();
   await captureScreen('import-gap-and-skipped-point');
 });
 

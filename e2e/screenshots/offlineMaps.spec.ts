@@ -1,46 +1,47 @@
 import type { FrameLocator } from '@playwright/test';
 
-import { SAMPLE_ROUTES } from '@dev/samples/sampleRoutes';
+import {
+  LOOP_SAMPLE,
+  NO_ELEVATION_SAMPLE,
+  OUT_AND_BACK_SAMPLE,
+  TREK_SAMPLE,
+} from '@dev/samples/sampleRoutes';
 
 import { test } from './capture';
-
-const [LOOP_SAMPLE, OUT_AND_BACK_SAMPLE, NO_ELEVATION_SAMPLE, TREK_SAMPLE] = SAMPLE_ROUTES;
-
-function clickButton(app: FrameLocator, name: string | RegExp) {
-  return app.getByRole('button', { name, exact: true }).first().click();
-}
-
-function waitForText(app: FrameLocator, text: string | RegExp) {
-  return app.getByText(text).filter({ visible: true }).waitFor({ timeout: 120_000 });
-}
+import { expectText, pressButton } from '../support/appControls';
 
 /** From Route Detail, starts zoom 10–14, which leaves the tile server few tiles to render. */
 async function startShortDownload(app: FrameLocator) {
-  await clickButton(app, 'Download map for offline');
-  await clickButton(app, /^Decrease highest zoom/);
-  await clickButton(app, /^Decrease highest zoom/);
-  await clickButton(app, 'Start');
+  await pressButton(app, 'Download map for offline');
+  await pressButton(app, /^Decrease highest zoom/);
+  await pressButton(app, /^Decrease highest zoom/);
+  await pressButton(app, 'Start');
 }
 
 test('Download estimate', { tag: '@main' }, async ({ app, simulator, captureScreen }) => {
   await simulator.importSample();
-  await clickButton(app, 'Download map for offline');
+  await pressButton(app, 'Download map for offline');
+  await expectText(app, 'Whole area');
   await captureScreen('download-estimate');
 });
 
 test('Download refusals', async ({ app, simulator, captureScreen }) => {
   await simulator.setPhone({ freeSpaceBytes: 70e6 });
   await simulator.importSample(TREK_SAMPLE);
-  await clickButton(app, 'Download map for offline');
+  await pressButton(app, 'Download map for offline');
+  await expectText(app, 'Area too large');
   await captureScreen('download-too-large');
 
   await app.getByRole('radio', { name: 'Along the route' }).click();
+  await expectText(app, 'Not enough free space');
   await captureScreen('download-too-little-space');
 
-  await clickButton(app, /^Use zoom/);
+  await pressButton(app, /^Use zoom/);
+  await expectText(app, 'on each side of the route');
   await captureScreen('download-corridor');
 
   await simulator.setPhone({ isAirplaneMode: true });
+  await expectText(app, 'Connect to download map tiles.');
   await captureScreen('download-offline');
 });
 
@@ -48,22 +49,26 @@ test('Download progress', async ({ app, simulator, tileServer, captureScreen }) 
   await simulator.importSample();
   tileServer.setFaults({ delayMs: 400 });
   await simulator.startDownload();
-  await waitForText(app, /^([4-9]\d|\d{3}) of/);
+  await expectText(app, /^([4-9]\d|\d{3}) of/);
   await captureScreen('download-downloading', { skipTileWait: true });
 
-  await clickButton(app, 'Pause');
+  await pressButton(app, 'Pause');
+  await expectText(app, 'Download paused');
   await captureScreen('download-paused-by-hiker');
 
-  await clickButton(app, 'Cancel');
+  await pressButton(app, 'Cancel');
+  await expectText(app, 'Keep it');
   await captureScreen('download-confirm-cancel');
-  await clickButton(app, 'Keep it');
+  await pressButton(app, 'Keep it');
 
   tileServer.setFaults({ failure: 'tooManyRequests', delayMs: 0 });
-  await clickButton(app, 'Resume');
+  await pressButton(app, 'Resume');
+  await expectText(app, 'The map server is busy');
   await captureScreen('download-paused-by-server');
 
   await simulator.setPhone({ isAirplaneMode: true });
-  await clickButton(app, 'Resume');
+  await pressButton(app, 'Resume');
+  await expectText(app, 'Connect to download map tiles.');
   await captureScreen('download-paused-offline');
 });
 
@@ -71,24 +76,25 @@ test('Download outcomes', async ({ app, simulator, tileServer, captureScreen }) 
   tileServer.setFaults({ failure: 'blank', minZoom: 14 });
   await simulator.importSample();
   await startShortDownload(app);
-  await waitForText(app, 'Download failed');
+  await expectText(app, 'Download failed');
   await captureScreen('download-failed');
 
   tileServer.setFaults({ failure: 'none' });
-  await clickButton(app, 'Try again');
-  await waitForText(app, 'Map ready');
+  await pressButton(app, 'Try again');
+  await expectText(app, 'Map ready');
   await captureScreen('download-complete');
 });
 
-test('Offline Maps empty', async ({ simulator, captureScreen }) => {
+test('Offline Maps empty', async ({ app, simulator, captureScreen }) => {
   await simulator.openPath('/offline-maps');
+  await expectText(app, 'No offline maps yet');
   await captureScreen('offline-maps-empty');
 });
 
 test('Offline Maps', { tag: '@main' }, async ({ app, simulator, tileServer, captureScreen }) => {
   await simulator.importSample(NO_ELEVATION_SAMPLE);
   await startShortDownload(app);
-  await waitForText(app, 'Map ready');
+  await expectText(app, 'Map ready');
   await simulator.returnToRoutes();
 
   tileServer.setFaults({ delayMs: 800 });
@@ -97,9 +103,11 @@ test('Offline Maps', { tag: '@main' }, async ({ app, simulator, tileServer, capt
   await simulator.returnToRoutes();
   await simulator.importSample(OUT_AND_BACK_SAMPLE);
   await simulator.startDownload();
+  await expectText(app, 'Waiting to download');
   await captureScreen('download-queued', { skipTileWait: true });
 
   await simulator.openPath('/offline-maps');
+  await expectText(app, /^Waiting$/);
   await captureScreen('offline-maps-list');
 });
 
@@ -112,20 +120,22 @@ test('Offline Maps with stopped downloads', async ({
   tileServer.setFaults({ failure: 'blank', minZoom: 14 });
   await simulator.importSample(NO_ELEVATION_SAMPLE);
   await startShortDownload(app);
-  await waitForText(app, 'Download failed');
-  await clickButton(app, 'Close');
-  await clickButton(app, 'Delete');
+  await expectText(app, 'Download failed');
+  await pressButton(app, 'Close');
+  await pressButton(app, 'Delete');
   await app.getByRole('switch', { name: 'Also delete its offline map' }).click();
-  await clickButton(app, 'Delete route');
-  await waitForText(app, 'No routes yet');
+  await pressButton(app, 'Delete route');
+  await expectText(app, 'No routes yet');
 
   tileServer.setFaults({ failure: 'serverError', minZoom: 14 });
   await simulator.importSample(LOOP_SAMPLE);
   await startShortDownload(app);
-  await waitForText(app, 'Download paused');
+  await expectText(app, 'Download paused');
   await simulator.openPath('/offline-maps');
+  await expectText(app, 'Its route was deleted');
   await captureScreen('offline-maps-paused-failed-route-deleted');
 
-  await clickButton(app, /^Delete:/);
+  await pressButton(app, /^Delete:/);
+  await expectText(app, 'Delete this map?');
   await captureScreen('offline-maps-confirm-delete');
 });

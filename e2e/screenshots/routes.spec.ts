@@ -1,10 +1,13 @@
 import { expect } from '@playwright/test';
 
-import { SAMPLE_ROUTES } from '@dev/samples/sampleRoutes';
+import {
+  LOOP_SAMPLE,
+  NO_ELEVATION_SAMPLE,
+  OUT_AND_BACK_SAMPLE,
+  TREK_SAMPLE,
+} from '@dev/samples/sampleRoutes';
 
 import { test } from './capture';
-
-const [LOOP_SAMPLE, SUMMIT_SAMPLE, ...OTHER_SAMPLES] = SAMPLE_ROUTES;
 
 test('Routes empty', { tag: '@main' }, async ({ app, captureScreen }) => {
   await expect(app.getByText('No routes yet')).toBeVisible();
@@ -15,11 +18,11 @@ test(
   'Routes with each map badge',
   { tag: '@main' },
   async ({ app, simulator, tileServer, captureScreen }) => {
-    for (const sample of OTHER_SAMPLES) {
+    for (const sample of [NO_ELEVATION_SAMPLE, TREK_SAMPLE]) {
       await simulator.importSample(sample);
       await simulator.returnToRoutes();
     }
-    await simulator.importSample(SUMMIT_SAMPLE);
+    await simulator.importSample(OUT_AND_BACK_SAMPLE);
     await simulator.downloadMap();
     await simulator.returnToRoutes();
     tileServer.setFaults({ failure: 'tooManyRequests', minZoom: 15 });
