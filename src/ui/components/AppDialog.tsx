@@ -79,7 +79,8 @@ export function AppDialog({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  dialog: { maxHeight: '94%', marginVertical: 0, borderRadius: RADIUS.xl },
+  // On iOS, Paper puts `maxHeight` on an inner view, where less than 100% would clip the content.
+  dialog: { flexShrink: 1, maxHeight: '100%', marginVertical: SPACING.md, borderRadius: RADIUS.xl },
   // Cancels the top margin that Dialog adds to its first child.
   scrollView: { marginTop: 0 },
   content: { gap: SPACING.md, padding: SPACING.xl },
