@@ -4,11 +4,11 @@ import { TextInput } from 'react-native-paper';
 
 import { MAX_ROUTE_NAME_LENGTH, normalizeRouteName } from '@core/route/routeName';
 
-import { useColors } from '../theme';
+import { useAppTheme } from '../theme';
 import { RADIUS, SPACING } from '../tokens';
 import { AppText } from './AppText';
 
-interface RouteNameFieldProps {
+export interface RouteNameFieldProps {
   value: string;
   onChange: (value: string) => void;
   onSubmit?: () => void;
@@ -22,7 +22,7 @@ export function RouteNameField({
   onSubmit,
   autoFocus = false,
 }: RouteNameFieldProps): ReactNode {
-  const colors = useColors();
+  const { colors, dark: isDark } = useAppTheme();
   const isBlank = normalizeRouteName(value) === '';
   return (
     <View style={styles.field}>
@@ -37,6 +37,7 @@ export function RouteNameField({
         onSubmitEditing={() => onSubmit?.()}
         autoFocus={autoFocus}
         autoCorrect={false}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
         returnKeyType="done"
         maxLength={MAX_ROUTE_NAME_LENGTH}
         error={isBlank}
@@ -44,7 +45,7 @@ export function RouteNameField({
         style={{ backgroundColor: colors.surface }}
       />
       {isBlank && (
-        <AppText aria-live="polite" variant="caption" color="error">
+        <AppText accessibilityLiveRegion="polite" variant="caption" color="error">
           {`Enter a name of 1 to ${MAX_ROUTE_NAME_LENGTH} characters.`}
         </AppText>
       )}

@@ -4,13 +4,32 @@ import { normalizeRouteName } from '@core/route/routeName';
 
 import { AppDialog } from '../components/AppDialog';
 import { Notice } from '../components/Notice';
-import { RouteNameField } from '../components/RouteNameField';
+import { RouteNameField, type RouteNameFieldProps } from '../components/RouteNameField';
 import { useSubmission } from './useSubmission';
 
 interface RenameRouteDialogProps {
   routeName: string;
   renameRoute: (name: string) => Promise<boolean>;
   onDismiss: () => void;
+}
+
+/**
+ * Holds the text inside the dialog's Portal. A value from outside arrives one render late, so the
+ * native input would revert each keystroke and move the cursor.
+ */
+function UncontrolledNameField({
+  initialValue,
+  onChange,
+  onSubmit,
+}: Pick<RouteNameFieldProps, 'onChange' | 'onSubmit'> & { initialValue: string }): ReactNode {
+  const [value, setValue] = useState(initialValue);
+
+  function handleChange(nextValue: string): void {
+    setValue(nextValue);
+    onChange(nextValue);
+  }
+
+  return <RouteNameField autoFocus value={value} onChange={handleChange} onSubmit={onSubmit} />;
 }
 
 export function RenameRouteDialog({
@@ -34,9 +53,8 @@ export function RenameRouteDialog({
         { label: 'Cancel', onPress: onDismiss },
       ]}
     >
-      <RouteNameField
-        autoFocus
-        value={text}
+      <UncontrolledNameField
+        initialValue={routeName}
         onChange={setText}
         onSubmit={isValid ? submit : undefined}
       />
