@@ -1,4 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { Units } from '@core/settings/settings';
@@ -106,6 +108,31 @@ describe('the chart', () => {
       'geometry.coordinates.1',
       expect.closeTo(createPosition([0, 7000]).lat, 5),
     );
+  });
+
+  test('shows the cursor on a tap', async () => {
+    await openRouteDetail();
+
+    act(() => fireGestureHandler(getByGestureTestId('elevation-chart-tap'), [{ x: 0 }]));
+
+    expect(screen.getByText('0.0 km · 1,000 m · 0%')).toBeOnTheScreen();
+  });
+
+  test('ignores a touch that becomes a vertical scroll', async () => {
+    const { fakes } = await openRouteDetail();
+    const { handlerTag } = getByGestureTestId('elevation-chart-drag');
+
+    // `fireGestureHandler` always passes through the active state.
+    act(() => {
+      for (const change of [
+        { oldState: State.UNDETERMINED, state: State.BEGAN },
+        { oldState: State.BEGAN, state: State.FAILED },
+      ]) {
+        DeviceEventEmitter.emit('onGestureHandlerStateChange', { ...change, handlerTag, x: 100 });
+      }
+    });
+
+    expect(fakes.MapView.getFeatures('cursor')).toEqual([]);
   });
 
   test('can be stepped through with a screen reader', async () => {

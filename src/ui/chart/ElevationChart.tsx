@@ -67,8 +67,13 @@ export function ElevationChart({
     .runOnJS(true)
     .activeOffsetX([-SPACING.xs, SPACING.xs])
     .failOffsetY([-SPACING.sm, SPACING.sm])
-    .onBegin(moveCursor)
+    .onStart(moveCursor)
     .onUpdate(moveCursor);
+  const tapGesture = Gesture.Tap()
+    .withTestId('elevation-chart-tap')
+    .runOnJS(true)
+    .maxDistance(SPACING.sm)
+    .onStart(moveCursor);
 
   function stepCursor({ nativeEvent }: AccessibilityActionEvent): void {
     const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
@@ -77,7 +82,7 @@ export function ElevationChart({
   }
 
   return (
-    <GestureDetector gesture={dragGesture} touchAction="pan-y">
+    <GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)} touchAction="pan-y">
       <View
         accessible
         collapsable={false}
