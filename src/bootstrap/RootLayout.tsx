@@ -1,8 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useColors } from '@ui/theme';
-
 import { AppShell } from './AppShell';
 import { useNotificationNavigation, useSessionNavigation } from './useFollowNavigation';
 
@@ -10,7 +8,6 @@ import { useNotificationNavigation, useSessionNavigation } from './useFollowNavi
 export const LAYOUT_SETTINGS = { anchor: 'index' };
 
 function ScreenStack(): ReactNode {
-  const colors = useColors();
   useSessionNavigation();
   useNotificationNavigation();
   return (
@@ -19,7 +16,6 @@ function ScreenStack(): ReactNode {
         headerShown: false,
         // On by default from iOS 26, where a drag on the chart or the map would pop the screen.
         fullScreenGestureEnabled: false,
-        contentStyle: { backgroundColor: colors.background },
       }}
     >
       <Stack.Screen name="index" />

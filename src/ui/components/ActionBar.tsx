@@ -27,5 +27,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
   },
-  primary: { flex: 1 },
+  // With its default padding, an enlarged label would break inside a word on a narrow screen.
+  primary: { flex: 1, paddingHorizontal: SPACING.sm },
 });

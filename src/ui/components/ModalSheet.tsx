@@ -32,7 +32,7 @@ export function ModalSheet({
   if (!isVisible) return null;
   return (
     <Portal>
-      <View aria-modal onAccessibilityEscape={onDismiss} style={styles.container}>
+      <View accessibilityViewIsModal onAccessibilityEscape={onDismiss} style={styles.container}>
         <Pressable
           role="button"
           aria-label="Dismiss"

@@ -43,7 +43,12 @@ export function SelectedItemCard({
     <Card style={[styles.card, { backgroundColor: colors.background }]}>
       <View style={styles.header}>
         <RouteItemBadge item={item} />
-        <AppText aria-live="polite" variant="bodyBold" numberOfLines={2} style={styles.title}>
+        <AppText
+          accessibilityLiveRegion="polite"
+          variant="bodyBold"
+          numberOfLines={2}
+          style={styles.title}
+        >
           {isClimb
             ? `Climb ${item.number} of ${siblings.length}`
             : formatWaypointName(item.waypoint)}
