@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 import type { OfflineArea } from '@core/tiles/types';
 import { useAreaCommands } from '@state/offlineMaps/useAreaCommands';
 import { ActionBar } from '@ui/components/ActionBar';
+import { DeleteDialog } from '@ui/components/DeleteDialog';
 import { useGoBack } from '@ui/components/useGoBack';
-import { DeleteMapDialog } from '@ui/offlineArea/DeleteMapDialog';
 import { createDownloadAction } from '@ui/offlineArea/downloadAction';
 
 interface AreaActionsProps {
@@ -43,11 +43,12 @@ function UnfinishedAreaActions({ area }: { area: OfflineArea }): ReactNode {
         primary={createDownloadAction(area, commands)}
       />
       {isConfirming && (
-        <DeleteMapDialog
+        <DeleteDialog
+          kind="map"
           title="Cancel this download?"
           description="The tiles saved so far will be deleted, and this route will have no offline map."
           confirmLabel="Cancel download"
-          deleteMap={async () => (await commands.deleteArea(area.id)).ok}
+          performDeletion={async () => (await commands.deleteArea(area.id)).ok}
           onDismiss={() => setIsConfirming(false)}
         />
       )}

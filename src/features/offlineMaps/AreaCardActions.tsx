@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import type { OfflineArea } from '@core/tiles/types';
 import { useAreaCommands } from '@state/offlineMaps/useAreaCommands';
 import { useOfflineMapStore } from '@state/storeHooks';
+import { DeleteDialog } from '@ui/components/DeleteDialog';
 import { TextButton } from '@ui/components/TextButton';
 import { useSnackbar } from '@ui/components/useSnackbar';
 import { OFFLINE_MESSAGE } from '@ui/offlineArea/areaMessages';
-import { DeleteMapDialog } from '@ui/offlineArea/DeleteMapDialog';
 import { createDownloadAction, type DownloadAction } from '@ui/offlineArea/downloadAction';
 import { SPACING } from '@ui/tokens';
 
@@ -44,11 +44,12 @@ export function AreaCardActions({ area }: { area: OfflineArea }): ReactNode {
         />
       )}
       {isConfirming && (
-        <DeleteMapDialog
+        <DeleteDialog
+          kind="map"
           title="Delete this map?"
           description={`The map of “${area.routeName}” will no longer work offline. Your routes and your other maps stay.`}
           confirmLabel="Delete map"
-          deleteMap={async () => (await commands.deleteArea(area.id)).ok}
+          performDeletion={async () => (await commands.deleteArea(area.id)).ok}
           onDismiss={() => setIsConfirming(false)}
         />
       )}

@@ -8,6 +8,7 @@ import { MessageState } from '@ui/components/MessageState';
 import { PillButton } from '@ui/components/PillButton';
 import { Screen } from '@ui/components/Screen';
 import { ScreenHeader } from '@ui/components/ScreenHeader';
+import { UnreadableRecords } from '@ui/components/UnreadableRecords';
 import { useBottomPadding } from '@ui/components/useBottomPadding';
 import { useGoBack } from '@ui/components/useGoBack';
 import { useSnackbar } from '@ui/components/useSnackbar';
@@ -15,7 +16,6 @@ import { SPACING } from '@ui/tokens';
 
 import { AreaCard } from './AreaCard';
 import { StorageTotal } from './StorageTotal';
-import { UnreadableAreas } from './UnreadableAreas';
 import { ViewCacheRow } from './ViewCacheRow';
 
 export function OfflineMapsScreen(): ReactNode {
@@ -47,6 +47,8 @@ function renderArea({ item }: { item: OfflineArea }): ReactElement {
 
 function AreaList(): ReactNode {
   const areas = useOfflineMapStore((state) => state.areas);
+  const unreadableIds = useOfflineMapStore((state) => state.unreadableAreaIds);
+  const deleteArea = useOfflineMapStore((state) => state.deleteArea);
   return (
     <FlatList
       data={areas}
@@ -56,7 +58,7 @@ function AreaList(): ReactNode {
       ListHeaderComponent={
         <View style={styles.header}>
           <StorageTotal />
-          <UnreadableAreas />
+          <UnreadableRecords kind="map" ids={unreadableIds} deleteRecord={deleteArea} />
         </View>
       }
       ListFooterComponent={ViewCacheRow}

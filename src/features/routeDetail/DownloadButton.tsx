@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { isAreaActive } from '@core/tiles/offlineArea';
 import type { OfflineMapState } from '@state/offlineMaps/offlineMapState';
 import { selectMapAvailability, selectRouteArea } from '@state/offlineMaps/selectors';
 import { useOfflineMapStore } from '@state/storeHooks';
@@ -14,8 +15,7 @@ function selectDownloadLabel(state: OfflineMapState, routeId: string): string {
   const area = selectRouteArea(state, routeId);
   if (!area) return 'Download map for offline';
   const percent = Math.floor((100 * area.tileDone) / area.tileTotal);
-  const isRunning = area.status === 'downloading' || area.status === 'queued';
-  return `${isRunning ? 'Downloading map' : 'Finish map download'} · ${percent}%`;
+  return `${isAreaActive(area) ? 'Downloading map' : 'Finish map download'} · ${percent}%`;
 }
 
 /** Opens the download sheet. Renders nothing once the map is ready. */

@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import type { Route } from '@core/route/types';
 import { useRouteStore } from '@state/storeHooks';
+import { UnreadableRecords } from '@ui/components/UnreadableRecords';
 import { useBottomPadding } from '@ui/components/useBottomPadding';
+import { SPACING } from '@ui/tokens';
 
 import { RouteRow } from './RouteRow';
-import { UnreadableRoutes } from './UnreadableRoutes';
 
 function renderRoute({ item }: { item: Route }): ReactElement {
   return <RouteRow route={item} />;
@@ -14,13 +15,26 @@ function renderRoute({ item }: { item: Route }): ReactElement {
 
 export function RouteList(): ReactNode {
   const routes = useRouteStore((state) => state.routes);
+  const unreadableIds = useRouteStore((state) => state.unreadableIds);
+  const deleteRoute = useRouteStore((state) => state.deleteRoute);
   return (
     <FlatList
       data={routes}
       renderItem={renderRoute}
       windowSize={7}
-      ListHeaderComponent={UnreadableRoutes}
+      ListHeaderComponent={
+        <UnreadableRecords
+          kind="route"
+          ids={unreadableIds}
+          deleteRecord={deleteRoute}
+          style={styles.notice}
+        />
+      }
       contentContainerStyle={{ paddingBottom: useBottomPadding() }}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
+});

@@ -3,7 +3,8 @@ import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { formatDistance, formatLength, joinMeasurement } from '@core/format/measurements';
+import { formatDistance, joinMeasurement } from '@core/format/measurements';
+import { formatGain, joinDetails } from '@core/format/routeTexts';
 import type { Route } from '@core/route/types';
 import type { Units } from '@core/settings/settings';
 import { selectMapAvailability } from '@state/offlineMaps/selectors';
@@ -19,8 +20,7 @@ import { SPACING, TOUCH_TARGET } from '@ui/tokens';
 function formatRouteFigures(route: Route, units: Units): string {
   const distance = joinMeasurement(formatDistance(route.distanceM, units));
   const ascentM = route.isReversed ? route.descentM : route.ascentM;
-  if (ascentM === null) return distance;
-  return `${distance} · ↑ ${joinMeasurement(formatLength(ascentM, units))}`;
+  return joinDetails([distance, ascentM === null ? null : formatGain(ascentM, units)]);
 }
 
 export const RouteRow = memo(function RouteRow({ route }: { route: Route }): ReactNode {

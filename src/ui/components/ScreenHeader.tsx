@@ -6,6 +6,8 @@ import { SPACING, TOUCH_TARGET } from '../tokens';
 import { AppText } from './AppText';
 import { IconAction } from './IconAction';
 
+export const SCREEN_HEADER_HEIGHT = TOUCH_TARGET.minimum + SPACING.lg;
+
 interface ScreenHeaderProps {
   title: string;
   /** Shows a back arrow. With neither `onBack` nor `onClose`, the title is large. */
@@ -40,7 +42,7 @@ export function ScreenHeader({ title, onBack, onClose, children }: ScreenHeaderP
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: TOUCH_TARGET.minimum + SPACING.lg,
+    minHeight: SCREEN_HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: SPACING.xs,

@@ -8,25 +8,13 @@ import { AppText } from './AppText';
 interface WaypointBadgeProps {
   number: number;
   size?: number;
-  /** Adds a ring that separates the badge from a map. */
-  hasOutline?: boolean;
 }
 
-export function WaypointBadge({
-  number,
-  size = 28,
-  hasOutline = false,
-}: WaypointBadgeProps): ReactNode {
+export function WaypointBadge({ number, size = 28 }: WaypointBadgeProps): ReactNode {
   const colors = useColors();
   const fontSize = size * (number < 100 ? 0.5 : 0.4);
   return (
-    <View
-      style={[
-        styles.badge,
-        { width: size, height: size, backgroundColor: colors.waypoint },
-        hasOutline && { borderWidth: 2, borderColor: colors.markerOutline },
-      ]}
-    >
+    <View style={[styles.badge, { width: size, height: size, backgroundColor: colors.waypoint }]}>
       <AppText
         variant="captionBold"
         color="onWaypoint"

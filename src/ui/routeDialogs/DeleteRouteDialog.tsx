@@ -2,11 +2,9 @@ import { type ReactNode, useState } from 'react';
 
 import { formatByteSize, joinMeasurement } from '@core/format/measurements';
 
-import { AppDialog } from '../components/AppDialog';
 import { Card } from '../components/Card';
-import { Notice } from '../components/Notice';
+import { DeleteDialog } from '../components/DeleteDialog';
 import { SwitchRow } from '../components/SwitchRow';
-import { useSubmission } from './useSubmission';
 
 interface DeleteRouteDialogProps {
   routeName: string;
@@ -23,25 +21,14 @@ export function DeleteRouteDialog({
   onDismiss,
 }: DeleteRouteDialogProps): ReactNode {
   const [shouldDeleteMap, setShouldDeleteMap] = useState(true);
-  const { status, submit } = useSubmission(() => deleteRoute(shouldDeleteMap), onDismiss);
-
   return (
-    <AppDialog
-      isVisible
-      icon="trash-can-outline"
-      tone="error"
+    <DeleteDialog
+      kind="route"
       title="Delete this route?"
       description={`“${routeName}” will be removed from Handrail. Your GPX file is not affected.`}
+      confirmLabel="Delete route"
+      performDeletion={() => deleteRoute(shouldDeleteMap)}
       onDismiss={onDismiss}
-      actions={[
-        {
-          label: 'Delete route',
-          variant: 'destructive',
-          onPress: submit,
-          isBusy: status === 'pending',
-        },
-        { label: 'Cancel', onPress: onDismiss },
-      ]}
     >
       {mapSizeBytes !== null && (
         <Card>
@@ -53,14 +40,6 @@ export function DeleteRouteDialog({
           />
         </Card>
       )}
-      {status === 'failed' && (
-        <Notice
-          tone="error"
-          icon="alert-circle-outline"
-          title="The route was not deleted"
-          description="Try again. If it keeps failing, restart Handrail."
-        />
-      )}
-    </AppDialog>
+    </DeleteDialog>
   );
 }

@@ -5,7 +5,7 @@ import { normalizeRouteName } from '@core/route/routeName';
 import { AppDialog } from '../components/AppDialog';
 import { Notice } from '../components/Notice';
 import { RouteNameField, type RouteNameFieldProps } from '../components/RouteNameField';
-import { useSubmission } from './useSubmission';
+import { useSubmission } from '../components/useSubmission';
 
 interface RenameRouteDialogProps {
   routeName: string;

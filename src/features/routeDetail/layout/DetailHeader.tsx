@@ -11,13 +11,11 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { IconAction } from '@ui/components/IconAction';
 import { MapButton } from '@ui/components/MapButton';
-import { ScreenHeader } from '@ui/components/ScreenHeader';
+import { SCREEN_HEADER_HEIGHT, ScreenHeader } from '@ui/components/ScreenHeader';
 import { StatusBarScrim } from '@ui/components/StatusBarScrim';
 import { useGoBack } from '@ui/components/useGoBack';
 import { useColors } from '@ui/theme';
-import { SPACING, TOUCH_TARGET } from '@ui/tokens';
-
-const BAR_HEIGHT = TOUCH_TARGET.minimum + SPACING.lg;
+import { SPACING } from '@ui/tokens';
 
 /** Scroll distance over which the bar's background fades in. */
 const FADE_DISTANCE = 64;
@@ -40,7 +38,7 @@ export function DetailHeader({
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   const [isCollapsed, setIsCollapsed] = useState(false);
-  const mapHiddenOffset = mapHeight - insets.top - BAR_HEIGHT;
+  const mapHiddenOffset = mapHeight - insets.top - SCREEN_HEADER_HEIGHT;
   const nameHiddenOffset = mapHiddenOffset + SPACING.lg;
 
   useAnimatedReaction(
@@ -84,7 +82,7 @@ const styles = StyleSheet.create({
   background: { borderBottomWidth: 1, pointerEvents: 'none' },
   collapsed: { pointerEvents: 'auto' },
   mapButtons: {
-    height: BAR_HEIGHT,
+    height: SCREEN_HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

@@ -7,6 +7,7 @@ import { useOfflineMapStore } from '@state/storeHooks';
 import { Icon } from '@ui/components/Icon';
 import { ListRow } from '@ui/components/ListRow';
 import { RowDivider } from '@ui/components/RowDivider';
+import { formatZoomRange } from '@ui/offlineArea/areaMessages';
 
 /** Leads to the download sheet once the map is ready and the download button has left. */
 export function OfflineMapRow({ routeId }: { routeId: string }): ReactNode {
@@ -23,7 +24,7 @@ export function OfflineMapRow({ routeId }: { routeId: string }): ReactNode {
       <ListRow
         icon="map-check-outline"
         title="Offline map"
-        description={`Zoom ${readyArea.minZoom}–${readyArea.maxZoom} · ${size}`}
+        description={`Zoom ${formatZoomRange(readyArea)} · ${size}`}
         trailing={<Icon name="chevron-right" color="onSurfaceVariant" />}
         onPress={() => router.navigate(`/routes/${routeId}/download`)}
       />
