@@ -2,6 +2,7 @@ import { interpolate } from '../math';
 import type { ChartScale } from './chartScale';
 import { computeGrade, type ElevationProfile, getElevationM } from '../route/elevationProfile';
 import { classifyGrade, type GradeClass } from '../route/gradeClass';
+import type { DistanceRange } from '../route/types';
 
 /** Narrower color bands read as stripes rather than as slopes. */
 const PREFERRED_BAND_WIDTH = 5;
@@ -17,11 +18,6 @@ export interface ProfileDrawing {
   linePath: string;
   /** The `low` path is the whole area and the others are drawn over it, which leaves no seams. */
   areaPaths: Record<GradeClass, string>;
-}
-
-interface DistanceRange {
-  startM: number;
-  endM: number;
 }
 
 interface GradeBand extends DistanceRange {

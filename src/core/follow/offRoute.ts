@@ -2,6 +2,7 @@ import type { Fix } from './fix';
 import type { FollowContext, FollowedRoute, FollowSession } from './session';
 import { projectOntoRange, type RouteProjection } from '../geo/projection';
 import { computeBearingDeg } from '../geo/sphere';
+import { getSegmentRange } from '../route/routePoints';
 
 /** Points on each side of `nearestIndex` that the first search covers. */
 const SEARCH_WINDOW_POINT_COUNT = 200;
@@ -60,9 +61,6 @@ function isInsideGap(
   { points, gapIndices }: FollowedRoute,
   { nearestIndex, distanceAlongM }: RouteProjection,
 ): boolean {
-  return (
-    gapIndices.includes(nearestIndex) &&
-    distanceAlongM > points.cumDistM[nearestIndex] &&
-    distanceAlongM < points.cumDistM[nearestIndex + 1]
-  );
+  const { startM, endM } = getSegmentRange(points, nearestIndex);
+  return gapIndices.includes(nearestIndex) && distanceAlongM > startM && distanceAlongM < endM;
 }

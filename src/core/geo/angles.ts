@@ -9,3 +9,13 @@ export function normalizeBearingDeg(angleDeg: number): number {
 export function wrapAngleDeg(angleDeg: number): number {
   return angleDeg - 360 * Math.round(angleDeg / 360);
 }
+
+/** Returns the longitude equivalent to `lon` that is within 180° of `referenceLon`. */
+export function unwrapLon(lon: number, referenceLon: number): number {
+  return lon + 360 * Math.round((referenceLon - lon) / 360);
+}
+
+/** Returns the length of a degree of longitude at `lat`, as a fraction of a degree of latitude. */
+export function computeLonScale(lat: number): number {
+  return Math.cos(lat * RADIANS_PER_DEGREE);
+}

@@ -1,7 +1,8 @@
-import { interpolate } from '../math';
-import { RADIANS_PER_DEGREE, wrapAngleDeg } from './angles';
+import { findFloorIndex, interpolate } from '../math';
+import { computeLonScale, wrapAngleDeg } from './angles';
 import { computeDistanceM } from './sphere';
 import type { LatLon } from './types';
+import { interpolateSegment } from '../route/routePoints';
 import type { RoutePoints } from '../route/types';
 
 /** The point of a route, or of a part of it, that is nearest to a position. */
@@ -26,7 +27,7 @@ export function projectOntoRange(
 ): RouteProjection {
   const { lat, lon } = points;
   const { lat: originLat, lon: originLon } = position;
-  const lonScale = Math.cos(originLat * RADIANS_PER_DEGREE);
+  const lonScale = computeLonScale(originLat);
   const startIndex = Math.min(Math.max(firstIndex, 0), lat.length - 2);
   const endIndex = Math.min(Math.max(lastIndex, startIndex + 1), lat.length - 1);
 
@@ -60,16 +61,26 @@ export function projectOntoRange(
   return createProjection(points, position, nearestIndex, nearestFraction);
 }
 
+/** Projects `position` onto the segments within `rangeM` of `distanceAlongM`, along the route. */
+export function projectOntoPass(
+  points: RoutePoints,
+  position: LatLon,
+  distanceAlongM: number,
+  rangeM: number,
+): RouteProjection {
+  const firstIndex = findFloorIndex(points.cumDistM, distanceAlongM - rangeM);
+  const lastIndex = findFloorIndex(points.cumDistM, distanceAlongM + rangeM) + 1;
+  return projectOntoRange(points, position, firstIndex, lastIndex);
+}
+
 function createProjection(
-  { lat, lon, cumDistM }: RoutePoints,
+  points: RoutePoints,
   origin: LatLon,
   index: number,
   fraction: number,
 ): RouteProjection {
-  const position = {
-    lat: interpolate(lat[index], lat[index + 1], fraction),
-    lon: wrapAngleDeg(lon[index] + wrapAngleDeg(lon[index + 1] - lon[index]) * fraction),
-  };
+  const { cumDistM } = points;
+  const position = interpolateSegment(points, index, fraction);
   return {
     nearestIndex: index,
     position,

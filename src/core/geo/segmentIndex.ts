@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
 
-import { RADIANS_PER_DEGREE, wrapAngleDeg } from './angles';
+import { computeLonScale, unwrapLon, wrapAngleDeg } from './angles';
 import { projectOntoRange, type RouteProjection } from './projection';
 import { METERS_PER_DEGREE } from './sphere';
 import type { LatLon } from './types';
@@ -20,10 +20,6 @@ export function createSegmentIndex(points: RoutePoints): SegmentIndex {
   const tree = buildTree(points);
   const centerLon = (tree.minX + tree.maxX) / 2;
 
-  function unwrapLon(lon: number): number {
-    return centerLon + wrapAngleDeg(lon - centerLon);
-  }
-
   function projectOntoBox(position: LatLon, boxIndex: number): RouteProjection {
     const firstIndex = boxIndex * SEGMENTS_PER_BOX;
     return projectOntoRange(points, position, firstIndex, firstIndex + SEGMENTS_PER_BOX);
@@ -31,8 +27,8 @@ export function createSegmentIndex(points: RoutePoints): SegmentIndex {
 
   /** Returns the boxes that intersect the circle, in route order. */
   function findBoxIndices({ lat, lon }: LatLon, radiusDeg: number): number[] {
-    const x = unwrapLon(lon);
-    const lonScale = Math.cos(lat * RADIANS_PER_DEGREE);
+    const x = unwrapLon(lon, centerLon);
+    const lonScale = computeLonScale(lat);
     const lonRadiusDeg = radiusDeg / lonScale;
     return tree
       .search(
@@ -52,7 +48,8 @@ export function createSegmentIndex(points: RoutePoints): SegmentIndex {
   return {
     findNearest(position) {
       // The nearest box need not hold the nearest segment, but it bounds the search radius.
-      const [nearestBoxIndex] = tree.neighbors(unwrapLon(position.lon), position.lat, 1);
+      const x = unwrapLon(position.lon, centerLon);
+      const [nearestBoxIndex] = tree.neighbors(x, position.lat, 1);
       let nearest = projectOntoBox(position, nearestBoxIndex);
       const radiusDeg = computePlanarDistanceDeg(position, nearest.position);
       for (const boxIndex of findBoxIndices(position, radiusDeg)) {
@@ -105,6 +102,6 @@ function buildTree({ lat, lon }: RoutePoints): Flatbush {
 
 /** Returns the distance in the equirectangular plane centered on `origin`, in degrees of latitude. */
 function computePlanarDistanceDeg(origin: LatLon, target: LatLon): number {
-  const lonScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
+  const lonScale = computeLonScale(origin.lat);
   return Math.hypot(wrapAngleDeg(target.lon - origin.lon) * lonScale, target.lat - origin.lat);
 }

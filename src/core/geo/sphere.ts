@@ -2,7 +2,7 @@ import { normalizeBearingDeg, RADIANS_PER_DEGREE, wrapAngleDeg } from './angles'
 import type { LatLon } from './types';
 
 /** IUGG mean radius. */
-export const EARTH_RADIUS_M = 6_371_008.8;
+const EARTH_RADIUS_M = 6_371_008.8;
 
 /** Length of one degree of latitude. */
 export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;

@@ -59,6 +59,21 @@ test('finds both climbs around a long plateau', () => {
   ]);
 });
 
+test('rejects a jump of the GPS altitude on a gentle slope', () => {
+  expect(findRoundedClimbs([0, 100], [300, 120], [320, 200], [600, 220])).toEqual([]);
+});
+
+test('keeps the whole gain of a climb that contains a ladder', () => {
+  expect(findRoundedClimbs([0, 100], [500, 200], [510, 230])).toEqual([[0, 510, 130]]);
+});
+
+test('splits a slope at a gap', () => {
+  const climbs = findClimbs(createProfile([0, 0], [3000, 300]), [{ startM: 1005, endM: 1995 }]);
+
+  const boundariesM = climbs.flatMap((climb) => [climb.startDistanceM, getClimbEndM(climb)]);
+  expect(boundariesM.map(Math.round)).toEqual([0, 1000, 2000, 3000]);
+});
+
 test('finds none on a descent', () => {
   expect(findRoundedClimbs([0, 900], [4000, 100])).toEqual([]);
 });

@@ -1,10 +1,14 @@
 import type { ElevationProfile } from './elevationProfile';
+import type { DistanceRange } from './types';
 
 /** Keeps rounding errors from excluding a climb that lies exactly on a limit. */
 const TOLERANCE = 1e-6;
 
 const MIN_GAIN_M = 50 - TOLERANCE;
 const MIN_GRADE = 0.03 - TOLERANCE;
+
+/** No path is steeper than 45°. In a file, such a rise is a jump of the GPS altitude. */
+const MAX_WALKABLE_GRADE = 1;
 
 /** A drop of this size below the highest elevation so far ends a climb. */
 const ENDING_DROP_M = 30 - TOLERANCE;
@@ -19,29 +23,48 @@ export interface Climb {
 /** Inclusive range of profile samples. */
 type SampleRange = [startIndex: number, endIndex: number];
 
-/** Returns the climbs in walking order. They do not overlap. */
-export function findClimbs(profile: ElevationProfile): Climb[] {
+/** Returns the climbs in walking order. They overlap neither each other nor any of `gaps`. */
+export function findClimbs(profile: ElevationProfile, gaps: DistanceRange[] = []): Climb[] {
   const { elevationsM, stepM } = profile;
-  return splitAtDrops(elevationsM)
+  return splitAtGaps(profile, gaps)
+    .flatMap((range) => splitAtDrops(elevationsM, range))
     .flatMap((range) => findSteepRanges(profile, range))
+    .filter((range) => computeWalkableGainM(profile, range) >= MIN_GAIN_M)
     .map(([startIndex, endIndex]) => ({
       startDistanceM: startIndex * stepM,
       lengthM: (endIndex - startIndex) * stepM,
       gainM: elevationsM[endIndex] - elevationsM[startIndex],
-    }))
-    .filter(({ gainM }) => gainM >= MIN_GAIN_M);
+    }));
 }
 
 export function getClimbEndM({ startDistanceM, lengthM }: Climb): number {
   return startDistanceM + lengthM;
 }
 
+/** Returns the ranges between `gaps`, which are in walking order. */
+function splitAtGaps(
+  { elevationsM, stepM }: ElevationProfile,
+  gaps: DistanceRange[],
+): SampleRange[] {
+  const startIndices = [0, ...gaps.map(({ endM }) => Math.ceil(endM / stepM))];
+  const endIndices = [
+    ...gaps.map(({ startM }) => Math.floor(startM / stepM)),
+    elevationsM.length - 1,
+  ];
+  return startIndices
+    .map((startIndex, rangeIndex): SampleRange => [startIndex, endIndices[rangeIndex]])
+    .filter(([startIndex, endIndex]) => startIndex < endIndex);
+}
+
 /** Returns each range from a minimum to the highest sample before the next ending drop. */
-function splitAtDrops(elevationsM: Float64Array): SampleRange[] {
+function splitAtDrops(
+  elevationsM: Float64Array,
+  [startIndex, endIndex]: SampleRange,
+): SampleRange[] {
   const ranges: SampleRange[] = [];
-  let lowIndex = 0;
-  let highIndex = 0;
-  for (let index = 1; index < elevationsM.length; index += 1) {
+  let lowIndex = startIndex;
+  let highIndex = startIndex;
+  for (let index = startIndex + 1; index <= endIndex; index += 1) {
     const hasEnded = elevationsM[highIndex] - elevationsM[index] >= ENDING_DROP_M;
     if (hasEnded) ranges.push([lowIndex, highIndex]);
     if (hasEnded || elevationsM[index] <= elevationsM[lowIndex]) {
@@ -91,4 +114,17 @@ function trimFlatEnds(
     }
   }
   return bestRange;
+}
+
+/** Returns the net gain of the range without its rises above `MAX_WALKABLE_GRADE`. */
+function computeWalkableGainM(
+  { elevationsM, stepM }: ElevationProfile,
+  [startIndex, endIndex]: SampleRange,
+): number {
+  let gainM = 0;
+  for (let index = startIndex; index < endIndex; index += 1) {
+    const riseM = elevationsM[index + 1] - elevationsM[index];
+    if (riseM <= MAX_WALKABLE_GRADE * stepM) gainM += riseM;
+  }
+  return gainM;
 }

@@ -56,6 +56,18 @@ describe('reversing', () => {
   });
 });
 
+test('a gap between two level tracks is not a climb', () => {
+  const points = createPoints([
+    [0, 0, 100],
+    [0, 1000, 100],
+    [0, 3000, 600],
+    [0, 4000, 600],
+  ]);
+  const route = createRouteRecord(points, { gapIndices: [1] });
+
+  expect(createRouteModel(route, { points, waypoints: [] }).climbs).toEqual([]);
+});
+
 describe('isLoop', () => {
   test.each([
     { openingM: 80, isLoop: true },

@@ -2,7 +2,7 @@ import { type Climb, findClimbs } from './climbs';
 import { computeCumulativeGain, type CumulativeGain } from './cumulativeGain';
 import { createElevationProfile, type ElevationProfile } from './elevationProfile';
 import { type DirectedRoute, reverseRoute } from './reverse';
-import { getPosition, getTotalDistanceM } from './routePoints';
+import { getPosition, getSegmentRange, getTotalDistanceM } from './routePoints';
 import type { Route, RouteGeometry, RoutePoints } from './types';
 import {
   listWaypointPasses,
@@ -45,6 +45,7 @@ export function createRouteModel(
     : storedRoute;
   const segmentIndex = createSegmentIndex(points);
   const profile = createElevationProfile(points);
+  const gaps = gapIndices.map((index) => getSegmentRange(points, index));
   const waypoints = locateWaypoints(geometry.waypoints, segmentIndex);
   return {
     points,
@@ -60,7 +61,7 @@ export function createRouteModel(
       ...profile,
       ...computeCumulativeGain(profile, ascentM ?? 0, descentM ?? 0),
     },
-    climbs: profile ? findClimbs(profile) : [],
+    climbs: profile ? findClimbs(profile, gaps) : [],
     waypoints,
     waypointPasses: listWaypointPasses(waypoints),
   };

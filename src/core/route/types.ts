@@ -36,6 +36,12 @@ export interface RoutePoints {
   cumDistM: Float64Array;
 }
 
+/** A part of a route, as distances along it. */
+export interface DistanceRange {
+  startM: number;
+  endM: number;
+}
+
 export interface Waypoint extends LatLon {
   /** Empty when the file gives no name. */
   name: string;

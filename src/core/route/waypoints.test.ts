@@ -58,6 +58,13 @@ describe('locateWaypoints', () => {
     expect(findRoundedPassesM([...STRAIGHT, [60, 3000], [60, 0]], [0, 1000])).toEqual([1000]);
   });
 
+  test('gives a waypoint on the other side of a pole one pass', () => {
+    const segmentIndex = createSegmentIndex(createPoints(STRAIGHT, { lat: -89.999, lon: 0 }));
+    const waypoint = { lat: -89.998, lon: 170, name: 'Station', ele: null };
+
+    expect(locateWaypoints([waypoint], segmentIndex)[0].passDistancesM).toHaveLength(1);
+  });
+
   test('gives a distant landmark one pass', () => {
     expect(findRoundedPassesM(OUT_AND_BACK, [-5000, 1000])).toHaveLength(1);
   });

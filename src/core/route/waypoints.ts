@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE, wrapAngleDeg } from '../geo/angles';
+import { computeLonScale, wrapAngleDeg } from '../geo/angles';
 import type { RouteProjection } from '../geo/projection';
 import type { SegmentIndex } from '../geo/segmentIndex';
 import { METERS_PER_DEGREE } from '../geo/sphere';
@@ -42,13 +42,15 @@ export function locateWaypoints(
 ): RouteWaypoint[] {
   return waypoints
     .map((waypoint) => {
-      const { crossTrackM, distanceAlongM } = segmentIndex.findNearest(waypoint);
-      const radiusM = crossTrackM + PASS_TOLERANCE_M;
-      const passDistancesM =
-        radiusM > MAX_PASS_RADIUS_M
-          ? [distanceAlongM]
-          : findPassDistancesM(segmentIndex.findWithinRadius(waypoint, radiusM), radiusM);
-      return { ...waypoint, passDistancesM, offRouteM: crossTrackM };
+      const nearest = segmentIndex.findNearest(waypoint);
+      const radiusM = nearest.crossTrackM + PASS_TOLERANCE_M;
+      const projections =
+        radiusM > MAX_PASS_RADIUS_M ? [] : segmentIndex.findWithinRadius(waypoint, radiusM);
+      const passDistancesM = findPassDistancesM(
+        projections.length > 0 ? projections : [nearest],
+        radiusM,
+      );
+      return { ...waypoint, passDistancesM, offRouteM: nearest.crossTrackM };
     })
     .sort((first, second) => first.passDistancesM[0] - second.passDistancesM[0])
     .map((waypoint, index) => ({ ...waypoint, number: index + 1 }));
@@ -79,7 +81,7 @@ export function getWaypointElevationM(
 /** Returns a square centered on the waypoint that also reaches the route, unless that is very far. */
 export function computeWaypointBounds({ lat, lon, offRouteM }: RouteWaypoint): BoundingBox {
   const latRadiusDeg = clamp(offRouteM, MIN_VIEW_RADIUS_M, MAX_VIEW_RADIUS_M) / METERS_PER_DEGREE;
-  const lonRadiusDeg = latRadiusDeg / Math.cos(lat * RADIANS_PER_DEGREE);
+  const lonRadiusDeg = latRadiusDeg / computeLonScale(lat);
   const minLon = wrapAngleDeg(lon - lonRadiusDeg);
   return [minLon, lat - latRadiusDeg, minLon + 2 * lonRadiusDeg, lat + latRadiusDeg];
 }
