@@ -22,6 +22,14 @@ describe('arrival', () => {
     expect(driver.session.hasArrived).toBe(false);
   });
 
+  test('happens after a walk away from the end and back', () => {
+    const driver = createSessionDriver();
+
+    driver.walkPath('0,5000 0,4500 0,5000');
+
+    expect(driver.session.hasArrived).toBe(true);
+  });
+
   test('counts the distance walked without GPS', () => {
     const driver = createSessionDriver();
     driver.walkPath('0,0');
@@ -169,7 +177,7 @@ describe('reversing', () => {
     expect(driver.session.reverseOffer).toBe('none');
   });
 
-  test('makes the start the place of arrival', () => {
+  test('arrives at the former start', () => {
     const driver = createSessionDriver();
     driver.walkPath('0,250 0,50');
 

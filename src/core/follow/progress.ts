@@ -1,9 +1,9 @@
-import { computeDistanceM } from '../geo/sphere';
 import { clamp } from '../math';
 import type { Fix } from './fix';
-import { matchProgress } from './progressMatcher';
+import { findPendingPassStartM } from './passChange';
+import { matchProgress, retainHypothesis } from './progressMatcher';
 import type { FollowedRoute, FollowSession } from './session';
-import { getTotalDistanceM, interpolatePosition } from '../route/routePoints';
+import { computeChordLengthM, getTotalDistanceM, interpolatePosition } from '../route/routePoints';
 
 /** A larger change of `distanceAlongM` in one fix is a jump: a shortcut, an outage or another pass. */
 const MAX_CONTINUOUS_ADVANCE_M = 60;
@@ -19,14 +19,29 @@ const ARRIVAL_DISTANCE_M = 30;
 const ARRIVAL_MIN_ADVANCE_M = 100;
 const ARRIVAL_EXIT_DISTANCE_M = 100;
 
-/** Applies a fix that is on the route to progress, the reverse offer and arrival. */
+/**
+ * Applies a fix that is on the route to progress, the reverse offer and arrival. When
+ * `isAfterOutage`, the hiker can be anywhere, so a change of pass needs no confirmation.
+ */
 export function updateProgress(
   session: FollowSession,
   fix: Fix,
   route: FollowedRoute,
+  isAfterOutage: boolean,
 ): FollowSession {
   const { matcher, projection } = matchProgress(route, session.matcher, fix, session.crossTrackM);
   const { nearestIndex, distanceAlongM } = projection;
+  const pendingPassStartM = isAfterOutage
+    ? null
+    : findPendingPassStartM(route, session, fix, distanceAlongM);
+  if (pendingPassStartM !== null) {
+    return {
+      ...session,
+      matcher: retainHypothesis(matcher, session.distanceAlongM),
+      pendingPassStartM,
+    };
+  }
+
   const previousAlongM = session.matcher ? session.distanceAlongM : distanceAlongM;
   const deltaM = distanceAlongM - previousAlongM;
   const isJump = Math.abs(deltaM) > MAX_CONTINUOUS_ADVANCE_M;
@@ -37,7 +52,9 @@ export function updateProgress(
     matcher,
     nearestIndex,
     distanceAlongM,
-    netAdvanceM: session.netAdvanceM + advanceM,
+    pendingPassStartM,
+    // On a loop, the return from a false start along the last leg must add up to 0.
+    netAdvanceM: Math.max(session.netAdvanceM + advanceM, route.isLoop ? -Infinity : 0),
     backtrackM,
     reverseOffer: getReverseOffer(session.reverseOffer, backtrackM),
   };
@@ -56,6 +73,7 @@ export function reverseProgress(session: FollowSession, { points }: FollowedRout
     },
     nearestIndex: points.lat.length - 2 - session.nearestIndex,
     distanceAlongM,
+    pendingPassStartM: null,
     netAdvanceM: session.backtrackM,
     backtrackM: 0,
     reverseOffer: 'none',
@@ -73,8 +91,7 @@ function measureJumpM(
   const wrappedDeltaM = getTotalDistanceM(points) - Math.abs(deltaM);
   const isAcrossStart = isLoop && wrappedDeltaM <= MAX_LOOP_WRAP_M;
   const direction = isAcrossStart ? -Math.sign(deltaM) : Math.sign(deltaM);
-  const start = interpolatePosition(points, startAlongM);
-  return direction * computeDistanceM(start, interpolatePosition(points, endAlongM));
+  return direction * computeChordLengthM(points, startAlongM, endAlongM);
 }
 
 function getReverseOffer(

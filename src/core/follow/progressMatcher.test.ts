@@ -4,10 +4,10 @@ import {
   densifyOffsets,
   parsePath,
 } from '@dev/testing/builders/points';
+import { createModel } from '@dev/testing/builders/routes';
 import { createSessionDriver } from '@dev/testing/drivers/followSessionDriver';
 
 import { matchProgress } from './progressMatcher';
-import { createSegmentIndex } from '../geo/segmentIndex';
 
 const PATHS = {
   loop: '0,0 0,800 800,800 800,0 0,0',
@@ -106,10 +106,17 @@ test.each([
 });
 
 test('reports 0 on a route of zero length', () => {
-  const points = createPoints(parsePath('0,0 0,0'));
-  const route = { points, gapIndices: [], isLoop: false, segmentIndex: createSegmentIndex(points) };
+  const route = createModel(parsePath('0,0 0,0'));
 
   const { projection } = matchProgress(route, null, createPosition([10, 0]), 10);
 
   expect(projection.distanceAlongM).toBe(0);
+});
+
+test('has a hypothesis for a position on the other side of a pole', () => {
+  const route = createModel(parsePath('0,0 0,1000'), { origin: { lat: -89.9993, lon: 0 } });
+
+  const { matcher } = matchProgress(route, null, { lat: -89.999, lon: 170 }, 189);
+
+  expect(matcher.hypotheses).toHaveLength(1);
 });

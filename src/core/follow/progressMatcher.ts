@@ -4,10 +4,9 @@
  * is in meters.
  */
 import type { FollowedRoute, MatcherState, ProgressHypothesis } from './session';
-import { projectOntoRange, type RouteProjection } from '../geo/projection';
+import { projectOntoPass, type RouteProjection } from '../geo/projection';
 import { computeDistanceM } from '../geo/sphere';
 import type { LatLon } from '../geo/types';
-import { findFloorIndex } from '../math';
 import { getTotalDistanceM } from '../route/routePoints';
 
 /** Movement between two steps. It exceeds GPS noise, so that a rest adds no evidence. */
@@ -53,6 +52,13 @@ export function matchProgress(
   return { matcher, projection: projectOntoBestPass(route, matcher, position) };
 }
 
+/** Lets the next step continue from `distanceAlongM` as cheaply as from the best hypothesis. */
+export function retainHypothesis(matcher: MatcherState, distanceAlongM: number): MatcherState {
+  const [best, ...others] = matcher.hypotheses;
+  const remaining = others.filter((hypothesis) => hypothesis.distanceAlongM !== distanceAlongM);
+  return { ...matcher, hypotheses: [best, { distanceAlongM, cost: best.cost }, ...remaining] };
+}
+
 function stepMatcher(
   route: FollowedRoute,
   previous: MatcherState | null,
@@ -72,13 +78,15 @@ function stepMatcher(
   return { stepPosition: position, hypotheses };
 }
 
+/** Never empty: it includes the nearest point, which the radius search can miss beside a pole. */
 function findCandidates(
-  route: FollowedRoute,
+  { segmentIndex }: FollowedRoute,
   position: LatLon,
   radiusM: number,
 ): RouteProjection[] {
   const candidatesBySection = new Map<number, RouteProjection>();
-  for (const projection of route.segmentIndex.findWithinRadius(position, radiusM)) {
+  const nearest = segmentIndex.findNearest(position);
+  for (const projection of [...segmentIndex.findWithinRadius(position, radiusM), nearest]) {
     const sectionIndex = Math.floor(projection.distanceAlongM / SECTION_LENGTH_M);
     const candidate = candidatesBySection.get(sectionIndex);
     if (!candidate || projection.crossTrackM < candidate.crossTrackM) {
@@ -118,9 +126,6 @@ function projectOntoBestPass(
   { stepPosition, hypotheses }: MatcherState,
   position: LatLon,
 ): RouteProjection {
-  const { distanceAlongM } = hypotheses[0];
   const rangeM = computeDistanceM(stepPosition, position) + PASS_RANGE_MARGIN_M;
-  const firstIndex = findFloorIndex(points.cumDistM, distanceAlongM - rangeM);
-  const lastIndex = findFloorIndex(points.cumDistM, distanceAlongM + rangeM) + 1;
-  return projectOntoRange(points, position, firstIndex, lastIndex);
+  return projectOntoPass(points, position, hypotheses[0].distanceAlongM, rangeM);
 }

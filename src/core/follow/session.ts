@@ -64,6 +64,8 @@ export interface FollowSession {
   nearestIndex: number;
   /** Progress on the hiker's own pass. It holds its value while the hiker is off the route. */
   distanceAlongM: number;
+  /** Where the hiker reached another pass, until they have followed it or left it again. */
+  pendingPassStartM: number | null;
   /** Null until the first fix within `thresholdM`. */
   matcher: MatcherState | null;
   /** Net distance walked toward the end, without the parts that were skipped. */

@@ -46,6 +46,7 @@ export function createFollowSession(routeId: string, nowMs: number): FollowSessi
     mutedUntil: null,
     nearestIndex: 0,
     distanceAlongM: 0,
+    pendingPassStartM: null,
     matcher: null,
     netAdvanceM: 0,
     backtrackM: 0,
@@ -164,7 +165,8 @@ function applyFix(
 function locateFix(previous: FollowSession, fix: Fix, context: FollowContext): FollowSession {
   const session = updateOffRouteState(previous, fix, context);
   const isOnLine = session.state === 'onRoute' && session.offCount === 0;
-  return isOnLine ? updateProgress(session, fix, context.route) : session;
+  const isAfterOutage = previous.state === 'acquiring' || previous.state === 'gpsLost';
+  return isOnLine ? updateProgress(session, fix, context.route, isAfterOutage) : session;
 }
 
 function isOffRouteAlertDue(
