@@ -1,4 +1,4 @@
-import type { RouteDraft } from '@core/route/routeDraft';
+import type { RouteDraft } from '@core/route/draft/routeDraft';
 import { createRouteModel } from '@core/route/routeModel';
 import { computeWalkingTimeMinutes } from '@core/route/walkingTime';
 import { createAreaPlanner, DEFAULT_SELECTION } from '@core/tiles/areaPlanner';

@@ -1,7 +1,7 @@
 import { parseGpx } from '@core/gpx/parseGpx';
 import type { GpxErrorCode, GpxFile } from '@core/gpx/types';
 import type { Result } from '@core/result';
-import { createRouteDraft, type RouteDraft } from '@core/route/routeDraft';
+import { createRouteDraft, type RouteDraft } from '@core/route/draft/routeDraft';
 import type { Task } from '@core/task';
 import type { ExternalDocument } from '@services/documentSource';
 

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { countTrackPoints } from '@core/gpx/countTrackPoints';
 import type { GpxFile } from '@core/gpx/types';
-import { createRouteDraft, type RouteDraft } from '@core/route/routeDraft';
+import { createRouteDraft, type RouteDraft } from '@core/route/draft/routeDraft';
 import type { Route } from '@core/route/types';
 import { type ImportedGpx, type ImportErrorCode, readGpxDocument } from '@data/gpxImport';
 import { runTask } from '@data/runTask';

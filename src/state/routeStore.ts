@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Result } from '@core/result';
-import type { RouteDraft } from '@core/route/routeDraft';
+import type { RouteDraft } from '@core/route/draft/routeDraft';
 import { normalizeRouteName } from '@core/route/routeName';
 import type { Route, RouteGeometry } from '@core/route/types';
 import { createSerialQueue } from '@core/serialQueue';

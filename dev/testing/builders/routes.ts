@@ -1,5 +1,5 @@
 import type { LatLon } from '@core/geo/types';
-import { computeBoundingBox } from '@core/route/boundingBox';
+import { computeBoundingBox } from '@core/route/draft/boundingBox';
 import { createElevationProfile, type ElevationProfile } from '@core/route/elevationProfile';
 import { createRouteModel, type RouteModel } from '@core/route/routeModel';
 import { getTotalDistanceM } from '@core/route/routePoints';

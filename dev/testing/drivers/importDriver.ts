@@ -1,7 +1,7 @@
 import { parseGpx } from '@core/gpx/parseGpx';
 import type { GpxErrorCode, GpxFile } from '@core/gpx/types';
 import type { Result } from '@core/result';
-import { createRouteDraft, type RouteDraft } from '@core/route/routeDraft';
+import { createRouteDraft, type RouteDraft } from '@core/route/draft/routeDraft';
 import { createRouteModel, type RouteModel } from '@core/route/routeModel';
 import type { Route } from '@core/route/types';
 import { runTaskSync } from '@core/task';

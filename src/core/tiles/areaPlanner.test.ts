@@ -4,7 +4,7 @@ import { createPoints, type Offset } from '@dev/testing/builders/points';
 
 import { computeDestination } from '../geo/sphere';
 import type { LatLon } from '../geo/types';
-import { computeBoundingBox } from '../route/boundingBox';
+import { computeBoundingBox } from '../route/draft/boundingBox';
 import { getTotalDistanceM, interpolatePosition } from '../route/routePoints';
 import { runTaskSync } from '../task';
 import { createAreaPlanner, DEFAULT_SELECTION } from './areaPlanner';

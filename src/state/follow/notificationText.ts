@@ -1,4 +1,4 @@
-import { formatCompassDirection } from '@core/follow/compassDirection';
+import { formatCompassDirection } from '@core/format/compassDirection';
 import type { FollowSession } from '@core/follow/session';
 import { formatProximity, joinMeasurement } from '@core/format/measurements';
 import type { Units } from '@core/settings/settings';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCompassDirection } from '@core/follow/compassDirection';
+import { formatCompassDirection } from '@core/format/compassDirection';
 import type { FollowSession } from '@core/follow/session';
 import { formatProximity, joinMeasurement } from '@core/format/measurements';
 import { useSettings } from '@state/storeHooks';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { formatDistance, formatLength } from '@core/format/measurements';
 import { formatCount } from '@core/format/numbers';
-import type { RouteDraft } from '@core/route/routeDraft';
+import type { RouteDraft } from '@core/route/draft/routeDraft';
 import { useSettings } from '@state/storeHooks';
 import { Card } from '@ui/components/Card';
 import { StatRow } from '@ui/components/StatRow';

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { formatLength, formatProximity, joinMeasurement } from '@core/format/measurements';
 import { formatCount } from '@core/format/numbers';
-import type { RouteDraft } from '@core/route/routeDraft';
-import { SIMPLIFICATION_TOLERANCE_M } from '@core/route/simplifyRoute';
+import type { RouteDraft } from '@core/route/draft/routeDraft';
+import { SIMPLIFICATION_TOLERANCE_M } from '@core/route/draft/simplifyRoute';
 import { useSettings } from '@state/storeHooks';
 import { Notice } from '@ui/components/Notice';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import type { RouteDraft } from '@core/route/routeDraft';
+import type { RouteDraft } from '@core/route/draft/routeDraft';
 import { AppText } from '@ui/components/AppText';
 import { Card } from '@ui/components/Card';
 import { ContourTexture } from '@ui/components/ContourTexture';

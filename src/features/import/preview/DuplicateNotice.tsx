@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { findDuplicateRoute, type RouteDraft } from '@core/route/routeDraft';
+import { findDuplicateRoute, type RouteDraft } from '@core/route/draft/routeDraft';
 import { useFollowStore, useRouteStore } from '@state/storeHooks';
 import { Notice } from '@ui/components/Notice';
 

@@ -1,5 +1,5 @@
-import { RADIANS_PER_DEGREE, wrapAngleDeg } from '../geo/angles';
-import { METERS_PER_DEGREE } from '../geo/sphere';
+import { RADIANS_PER_DEGREE, wrapAngleDeg } from '../../geo/angles';
+import { METERS_PER_DEGREE } from '../../geo/sphere';
 
 /** Douglas–Peucker is quadratic on a zigzag. Fixed windows keep the whole run linear. */
 const WINDOW_SEGMENT_COUNT = 256;

@@ -1,7 +1,7 @@
-import { forEachRange, type Task } from '../task';
+import { forEachRange, type Task } from '../../task';
 import { allocateRoutePoints, type RouteLine } from './joinTracks';
 import { simplifyPolyline } from './simplifyPolyline';
-import type { RoutePoints } from './types';
+import type { RoutePoints } from '../types';
 
 /** A line with more points than this is simplified. */
 const MAX_UNSIMPLIFIED_POINT_COUNT = 50_000;

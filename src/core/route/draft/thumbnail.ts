@@ -1,11 +1,11 @@
-import { RADIANS_PER_DEGREE, wrapAngleDeg } from '../geo/angles';
-import { METERS_PER_DEGREE } from '../geo/sphere';
-import type { BoundingBox } from '../geo/types';
-import { findFloorIndex } from '../math';
+import { RADIANS_PER_DEGREE, wrapAngleDeg } from '../../geo/angles';
+import { METERS_PER_DEGREE } from '../../geo/sphere';
+import type { BoundingBox } from '../../geo/types';
+import { findFloorIndex } from '../../math';
 import type { RouteLine } from './joinTracks';
-import { getTotalDistanceM } from './routePoints';
+import { getTotalDistanceM } from '../routePoints';
 import { simplifyPolyline } from './simplifyPolyline';
-import type { RoutePoints, ThumbnailPoint } from './types';
+import type { RoutePoints, ThumbnailPoint } from '../types';
 
 const THUMBNAIL_SIZE = 100;
 

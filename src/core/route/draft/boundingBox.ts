@@ -1,6 +1,6 @@
-import type { BoundingBox } from '../geo/types';
-import { forEachRange, type Task } from '../task';
-import type { RoutePoints } from './types';
+import type { BoundingBox } from '../../geo/types';
+import { forEachRange, type Task } from '../../task';
+import type { RoutePoints } from '../types';
 
 /** Follows the line across the antimeridian, so that such a route gets a narrow box. */
 export function* computeBoundingBox({ lat, lon }: RoutePoints): Task<BoundingBox> {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { createPoints, type Offset } from '@dev/testing/builders/points';
 
-import { clamp } from '../math';
+import { clamp } from '../../math';
 import { simplifyPolyline } from './simplifyPolyline';
 
 const TOLERANCE_M = 2;

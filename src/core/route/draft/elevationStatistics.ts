@@ -1,6 +1,6 @@
-import { forEachRange, type Task } from '../task';
+import { forEachRange, type Task } from '../../task';
 import { computeSmoothedElevationM, extractElevationSamples } from './elevationSmoothing';
-import type { Route, RoutePoints } from './types';
+import type { Route, RoutePoints } from '../types';
 
 /** A running change counts only once it exceeds this, which filters out sensor noise. */
 const ELEVATION_NOISE_THRESHOLD_M = 3;

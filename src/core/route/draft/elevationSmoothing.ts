@@ -1,5 +1,5 @@
-import { forEachRange, type Task } from '../task';
-import type { RoutePoints } from './types';
+import { forEachRange, type Task } from '../../task';
+import type { RoutePoints } from '../types';
 
 /** Samples on each side of the center of the 5-point moving average. */
 const WINDOW_RADIUS = 2;

@@ -1,9 +1,9 @@
-import { computeDistanceM } from '../geo/sphere';
-import { countTrackPoints } from '../gpx/countTrackPoints';
-import type { GpxTrack } from '../gpx/types';
-import { forEachRange, type Task } from '../task';
-import { getPosition } from './routePoints';
-import type { Route, RoutePoints } from './types';
+import { computeDistanceM } from '../../geo/sphere';
+import { countTrackPoints } from '../../gpx/countTrackPoints';
+import type { GpxTrack } from '../../gpx/types';
+import { forEachRange, type Task } from '../../task';
+import { getPosition } from '../routePoints';
+import type { Route, RoutePoints } from '../types';
 
 /** A longer join between two tracks or segments is a gap. */
 const MAX_JOIN_LENGTH_M = 500;

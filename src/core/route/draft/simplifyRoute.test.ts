@@ -1,7 +1,7 @@
 import { createPoints, type Offset } from '@dev/testing/builders/points';
 
-import { runTaskSync } from '../task';
-import { getTotalDistanceM } from './routePoints';
+import { runTaskSync } from '../../task';
+import { getTotalDistanceM } from '../routePoints';
 import { simplifyRoute } from './simplifyRoute';
 
 /** Returns a line due north whose 1 m of jitter adds 41% to its length. */

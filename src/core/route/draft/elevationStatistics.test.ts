@@ -1,6 +1,6 @@
 import { createPoints } from '@dev/testing/builders/points';
 
-import { runTaskSync } from '../task';
+import { runTaskSync } from '../../task';
 import { computeElevationStatistics } from './elevationStatistics';
 
 function computeStatistics(elevationsM: (number | undefined)[], spacingM = 20) {

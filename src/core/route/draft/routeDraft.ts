@@ -1,13 +1,13 @@
-import type { GpxFile } from '../gpx/types';
-import type { Task } from '../task';
+import type { GpxFile } from '../../gpx/types';
+import type { Task } from '../../task';
 import { computeBoundingBox } from './boundingBox';
 import { computeElevationStatistics } from './elevationStatistics';
 import { joinTracks, type RouteLine } from './joinTracks';
-import { normalizeRouteName } from './routeName';
-import { getTotalDistanceM } from './routePoints';
+import { normalizeRouteName } from '../routeName';
+import { getTotalDistanceM } from '../routePoints';
 import { simplifyRoute } from './simplifyRoute';
 import { createThumbnail } from './thumbnail';
-import type { Route, RouteGeometry } from './types';
+import type { Route, RouteGeometry } from '../types';
 
 const FALLBACK_ROUTE_NAME = 'Imported route';
 
