@@ -4,7 +4,7 @@ import { runTask } from './runTask';
 
 /** Each unit of work advances the clock by 10 ms without running a timer. */
 function* countUnits(unitCount: number, onUnit: () => void): Task<number> {
-  for (let index = 0; index < unitCount; index++) {
+  for (let index = 0; index < unitCount; index += 1) {
     jest.setSystemTime(Date.now() + 10);
     onUnit();
     yield index / unitCount;

@@ -1,7 +1,7 @@
 import { clamp } from '../math';
 import type { ElevationProfile } from '../route/elevationProfile';
 
-/** Keeps a nearly level route from being stretched into mountains. */
+/** Limits the vertical exaggeration of a nearly level route. */
 const MIN_ELEVATION_SPAN_M = 120;
 
 /** Leaves some fill below the lowest point, so that its grade color shows. */

@@ -1,6 +1,7 @@
 import type { Fix } from './fix';
 import type { FollowContext, FollowSession } from './session';
 import type { GpsMode } from '../settings/settings';
+import { MS_PER_MINUTE } from '../timeUnits';
 
 export const FIX_INTERVAL_MS: Record<GpsMode, number> = { precise: 1000, saver: 5000 };
 
@@ -11,7 +12,7 @@ export const FIX_INTERVAL_MS: Record<GpsMode, number> = { precise: 1000, saver: 
 const MIN_FIX_SPACING_MS: Record<GpsMode, number> = { precise: 1, saver: 4500 };
 
 /** A larger difference between `Fix.time` and the clock means a cached fix or a wrong clock. */
-const MAX_CLOCK_SKEW_MS = 60_000;
+const MAX_CLOCK_SKEW_MS = MS_PER_MINUTE;
 
 /** A `weak` or `cached` fix is only drawn. A `discarded` one is invalid, out of order or too soon. */
 export function classifyFix(

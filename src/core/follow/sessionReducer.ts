@@ -3,10 +3,11 @@ import { classifyFix } from './fixFilter';
 import { updateOffRouteState } from './offRoute';
 import { reverseProgress, updateProgress } from './progress';
 import type { FollowContext, FollowSession } from './session';
+import { MS_PER_MINUTE } from '../timeUnits';
 
 const GPS_TIMEOUT_MS = 30_000;
-const ALERT_REPEAT_INTERVAL_MS = 60_000;
-const MUTE_DURATION_MS = 5 * 60_000;
+const ALERT_REPEAT_INTERVAL_MS = MS_PER_MINUTE;
+const MUTE_DURATION_MS = 5 * MS_PER_MINUTE;
 
 export type FollowEvent =
   /** A batch of fixes, oldest first, that arrived at `nowMs`. */
@@ -164,9 +165,9 @@ function applyFix(
 
 function locateFix(previous: FollowSession, fix: Fix, context: FollowContext): FollowSession {
   const session = updateOffRouteState(previous, fix, context);
-  const isOnLine = session.state === 'onRoute' && session.offCount === 0;
+  const isWithinThreshold = session.state === 'onRoute' && session.offCount === 0;
   const isAfterOutage = previous.state === 'acquiring' || previous.state === 'gpsLost';
-  return isOnLine ? updateProgress(session, fix, context.route, isAfterOutage) : session;
+  return isWithinThreshold ? updateProgress(session, fix, context.route, isAfterOutage) : session;
 }
 
 function isOffRouteAlertDue(

@@ -1,3 +1,4 @@
+import { padToTwoDigits } from './numbers';
 import type { LatLon } from '../geo/types';
 
 /** The fifth decimal of a degree is about 1 m. */
@@ -24,7 +25,7 @@ export function formatDegreesMinutesSeconds(position: LatLon): CoordinateTexts {
     const degrees = Math.floor(tenthCount / TENTHS_PER_DEGREE);
     const minutes = Math.floor((tenthCount % TENTHS_PER_DEGREE) / TENTHS_PER_MINUTE);
     const seconds = (tenthCount % TENTHS_PER_MINUTE) / 10;
-    return `${degrees}° ${String(minutes).padStart(2, '0')}′ ${seconds.toFixed(1).padStart(4, '0')}″`;
+    return `${degrees}° ${padToTwoDigits(minutes)}′ ${seconds.toFixed(1).padStart(4, '0')}″`;
   });
 }
 

@@ -16,3 +16,7 @@ export function formatCount(count: number, singularNoun?: string): string {
 export function formatGrade(grade: number): string {
   return `${formatNumber(grade * 100)}%`;
 }
+
+export function padToTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}

@@ -1,8 +1,6 @@
-const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+import { padToTwoDigits } from './numbers';
 
-function padToTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
-}
+const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 /** Returns "25 min", "4 h" or "5 h 15". */
 export function formatDuration(durationMinutes: number): string {

@@ -4,8 +4,8 @@ import { estimateReachM, estimateSection, type SectionEstimate } from './ahead';
 import type { RouteModel } from './routeModel';
 import { MAX_DAY_WALK_MINUTES } from './walkingTime';
 import type { LatLon } from '../geo/types';
+import { MS_PER_MINUTE } from '../timeUnits';
 
-const MS_PER_MINUTE = 60_000;
 const HALF_DAY_MS = 12 * 60 * MS_PER_MINUTE;
 
 export type Daylight =
@@ -15,7 +15,7 @@ export type Daylight =
   | { kind: 'finishAfterSunset'; sunsetMs: number; overrunMinutes: number }
   | { kind: 'multiDay'; sunsetMs: number; reachM: number };
 
-/** The rest of the route, set against today's light. */
+/** The estimate for the rest of the route, compared with today's sunset. */
 export interface FinishForecast extends SectionEstimate {
   /** Null when the walk takes more than a day, so that a clock time would mislead. */
   finishMs: number | null;

@@ -4,6 +4,15 @@ import type { LatLon } from '../geo/types';
 import { clamp, findFloorIndex, interpolate } from '../math';
 import type { DistanceRange, RoutePoints } from './types';
 
+export function allocateRoutePoints(pointCount: number): RoutePoints {
+  return {
+    lat: new Float64Array(pointCount),
+    lon: new Float64Array(pointCount),
+    ele: new Float64Array(pointCount),
+    cumDistM: new Float64Array(pointCount),
+  };
+}
+
 export function getPosition(points: RoutePoints, index: number): LatLon {
   return { lat: points.lat[index], lon: points.lon[index] };
 }

@@ -73,7 +73,7 @@ export function createFollowResources(
   };
 }
 
-/** The one statement of what runs when. Whatever is not requested here is released. */
+/** Requests each resource that the state and `settings` require, and releases every other. */
 export function requestResources(
   resources: FollowResources,
   { session, hasStartFailed, locationAccess, notificationAccess }: FollowState,

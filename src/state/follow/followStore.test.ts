@@ -64,7 +64,7 @@ describe('Battery saver', () => {
 });
 
 describe('the heading', () => {
-  test('turns through north in steps, and settles after the compass falls silent', async () => {
+  test('turns through north in steps, and converges after the last compass sample', async () => {
     const { fakes, followStore } = await startStoreDriver();
     fakes.compass.emitHeading(320);
     const headingsDeg: (number | null)[] = [];

@@ -11,8 +11,8 @@ interface HeadingTracker {
 }
 
 /**
- * Smoothing is driven by a timer rather than by the samples, because a compass falls silent as soon
- * as the phone stops turning. The timer runs only until the heading has converged.
+ * Smoothing is driven by a timer rather than by the samples, because a compass emits no sample once
+ * the phone stops turning. The timer runs only until the heading has converged.
  */
 export function createHeadingTracker(
   onChange: (headingDeg: number | null) => void,

@@ -1,5 +1,3 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import { createSerialQueue } from '@core/serialQueue';
 import type { Logger } from '@services/system';
 
@@ -30,7 +28,7 @@ export function createManagedResource<Options>(
   logger: Logger,
   { name, acquire, onSettled }: ResourceDefinition<Options>,
 ): ManagedResource<Options> {
-  const enqueue = createSerialQueue();
+  const enqueueOperation = createSerialQueue();
   let latestRequest: { options: Options | false } = { options: false };
   let status: ResourceStatus = 'off';
   let release: Release | null = null;
@@ -58,7 +56,7 @@ export function createManagedResource<Options>(
     const request = { options };
     latestRequest = request;
     status = options === false ? 'off' : 'starting';
-    void enqueue(async () => {
+    void enqueueOperation(async () => {
       await releaseResource();
       if (options === false || request !== latestRequest) return;
       const outcome = await acquireResource(options);
@@ -70,7 +68,7 @@ export function createManagedResource<Options>(
 
   return {
     request(options) {
-      if (!shallow(options, latestRequest.options)) enqueueRequest(options);
+      if (options !== latestRequest.options) enqueueRequest(options);
     },
     retry() {
       if (status === 'failed') enqueueRequest(latestRequest.options);

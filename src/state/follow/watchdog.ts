@@ -1,11 +1,12 @@
 import { createSerialQueue } from '@core/serialQueue';
+import { MS_PER_MINUTE } from '@core/timeUnits';
 import type { AlertSignals } from '@services/alertPlayer';
 import type { Services } from '@services/services';
 
 import { createWatchdogContent } from './notificationText';
 
-const WATCHDOG_DELAY_MS = 3 * 60_000;
-const MIN_POSTPONE_INTERVAL_MS = 60_000;
+const WATCHDOG_DELAY_MS = 3 * MS_PER_MINUTE;
+const MIN_POSTPONE_INTERVAL_MS = MS_PER_MINUTE;
 
 interface Watchdog {
   /** Schedules the notification 3 minutes ahead, unless that was done within the last minute. */
@@ -21,12 +22,12 @@ export function createWatchdog({
   logger,
   notifier,
 }: Pick<Services, 'logger' | 'notifier'>): Watchdog {
-  const enqueue = createSerialQueue();
+  const enqueueOperation = createSerialQueue();
   let postponedAtMs = -Infinity;
 
   /** Keeps the order of the calls, so that a slow schedule cannot outlive a later cancel. */
-  function enqueueOperation(operation: () => Promise<void>): void {
-    enqueue(operation).catch((error: unknown) =>
+  function enqueueUpdate(operation: () => Promise<void>): void {
+    enqueueOperation(operation).catch((error: unknown) =>
       logger.logError('Failed to update the watchdog notification', error),
     );
   }
@@ -37,13 +38,13 @@ export function createWatchdog({
       if (Math.abs(Date.now() - postponedAtMs) < MIN_POSTPONE_INTERVAL_MS) return;
       postponedAtMs = Date.now();
       const content = createWatchdogContent(routeId);
-      enqueueOperation(() =>
+      enqueueUpdate(() =>
         notifier.scheduleWatchdog(content, { sound, vibration }, WATCHDOG_DELAY_MS),
       );
     },
     cancelNotification() {
       postponedAtMs = -Infinity;
-      enqueueOperation(() => notifier.cancelNotification('watchdog'));
+      enqueueUpdate(() => notifier.cancelNotification('watchdog'));
     },
   };
 }

@@ -1,3 +1,4 @@
+import { unwrapLon } from '../../geo/angles';
 import type { BoundingBox } from '../../geo/types';
 import { forEachRange, type Task } from '../../task';
 import type { RoutePoints } from '../types';
@@ -10,8 +11,8 @@ export function* computeBoundingBox({ lat, lon }: RoutePoints): Task<BoundingBox
   let maxLon = -Infinity;
   let maxLat = -Infinity;
   yield* forEachRange(lat.length, (startIndex, endIndex) => {
-    for (let index = startIndex; index < endIndex; index++) {
-      unwrappedLon = lon[index] + 360 * Math.round((unwrappedLon - lon[index]) / 360);
+    for (let index = startIndex; index < endIndex; index += 1) {
+      unwrappedLon = unwrapLon(lon[index], unwrappedLon);
       minLon = Math.min(minLon, unwrappedLon);
       maxLon = Math.max(maxLon, unwrappedLon);
       minLat = Math.min(minLat, lat[index]);

@@ -18,7 +18,7 @@ export function* extractElevationSamples({ ele, cumDistM }: RoutePoints): Task<E
   const elevationsM = new Float64Array(ele.length);
   let count = 0;
   yield* forEachRange(ele.length, (startIndex, endIndex) => {
-    for (let index = startIndex; index < endIndex; index++) {
+    for (let index = startIndex; index < endIndex; index += 1) {
       const elevationM = ele[index];
       if (Number.isNaN(elevationM)) continue;
       distancesM[count] = cumDistM[index];

@@ -20,7 +20,7 @@ export function* computeElevationStatistics(points: RoutePoints): Task<Elevation
   let ascentM = 0;
   let descentM = 0;
   yield* forEachRange(elevationsM.length, (startIndex, endIndex) => {
-    for (let index = startIndex; index < endIndex; index++) {
+    for (let index = startIndex; index < endIndex; index += 1) {
       minEleM = Math.min(minEleM, elevationsM[index]);
       maxEleM = Math.max(maxEleM, elevationsM[index]);
       const smoothedM = computeSmoothedElevationM(samples, index);

@@ -2,7 +2,7 @@ import { computeDistanceM } from '../../geo/sphere';
 import { countTrackPoints } from '../../gpx/countTrackPoints';
 import type { GpxTrack } from '../../gpx/types';
 import { forEachRange, type Task } from '../../task';
-import { getPosition } from '../routePoints';
+import { allocateRoutePoints, getPosition } from '../routePoints';
 import type { Route, RoutePoints } from '../types';
 
 /** A longer join between two tracks or segments is a gap. */
@@ -15,15 +15,6 @@ export interface RouteLine extends Pick<Route, 'gapIndices'> {
 interface JoinedTracks extends RouteLine {
   /** Length of each track, without the joins between tracks. */
   trackDistancesM: number[];
-}
-
-export function allocateRoutePoints(pointCount: number): RoutePoints {
-  return {
-    lat: new Float64Array(pointCount),
-    lon: new Float64Array(pointCount),
-    ele: new Float64Array(pointCount),
-    cumDistM: new Float64Array(pointCount),
-  };
 }
 
 /** Joins `tracks` in order into one measured line. */
@@ -50,7 +41,7 @@ function appendTrack(points: RoutePoints, track: GpxTrack, offset: number): Task
   let previousPosition = offset > 0 ? getPosition(points, offset - 1) : null;
   let distanceM = offset > 0 ? points.cumDistM[offset - 1] : 0;
   return forEachRange(track.lat.length, (startIndex, endIndex) => {
-    for (let index = startIndex; index < endIndex; index++) {
+    for (let index = startIndex; index < endIndex; index += 1) {
       const position = { lat: track.lat[index], lon: track.lon[index] };
       if (previousPosition) distanceM += computeDistanceM(previousPosition, position);
       points.lat[offset + index] = position.lat;

@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE, wrapAngleDeg } from '../../geo/angles';
+import { computeLonScale, wrapAngleDeg } from '../../geo/angles';
 import { METERS_PER_DEGREE } from '../../geo/sphere';
 
 /** Douglas–Peucker is quadratic on a zigzag. Fixed windows keep the whole run linear. */
@@ -50,15 +50,15 @@ function projectWindow(
   x.length = pointCount;
   y.length = pointCount;
   let scaleLat = 90;
-  for (let offset = 0; offset < pointCount; offset++) {
+  for (let offset = 0; offset < pointCount; offset += 1) {
     const pointLat = lat[firstIndex + offset];
     y[offset] = pointLat * METERS_PER_DEGREE;
     // The scale nearest the equator is the largest, so no distance is underestimated.
     if (pointLat * pointLat < scaleLat * scaleLat) scaleLat = pointLat;
   }
-  const metersPerLonDegree = METERS_PER_DEGREE * Math.cos(scaleLat * RADIANS_PER_DEGREE);
+  const metersPerLonDegree = METERS_PER_DEGREE * computeLonScale(scaleLat);
   const firstLon = lon[firstIndex];
-  for (let offset = 0; offset < pointCount; offset++) {
+  for (let offset = 0; offset < pointCount; offset += 1) {
     x[offset] = wrapAngleDeg(lon[firstIndex + offset] - firstLon) * metersPerLonDegree;
   }
 }
@@ -96,7 +96,7 @@ function findFarthestIndex(
   const squaredLength = segmentX * segmentX + segmentY * segmentY || 1;
   let farthestIndex: number | null = null;
   let maxSquaredDistance = toleranceM * toleranceM;
-  for (let index = startIndex + 1; index < endIndex; index++) {
+  for (let index = startIndex + 1; index < endIndex; index += 1) {
     const pointX = x[index] - startX;
     const pointY = y[index] - startY;
     let fraction = (pointX * segmentX + pointY * segmentY) / squaredLength;

@@ -1,5 +1,6 @@
 import { forEachRange, type Task } from '../../task';
-import { allocateRoutePoints, type RouteLine } from './joinTracks';
+import type { RouteLine } from './joinTracks';
+import { allocateRoutePoints } from '../routePoints';
 import { simplifyPolyline } from './simplifyPolyline';
 import type { RoutePoints } from '../types';
 
@@ -38,7 +39,7 @@ export function* simplifyRoute(line: RouteLine): Task<RouteLine> {
 function* selectPoints(points: RoutePoints, indices: number[]): Task<RoutePoints> {
   const selected = allocateRoutePoints(indices.length);
   yield* forEachRange(indices.length, (startIndex, endIndex) => {
-    for (let index = startIndex; index < endIndex; index++) {
+    for (let index = startIndex; index < endIndex; index += 1) {
       const sourceIndex = indices[index];
       selected.lat[index] = points.lat[sourceIndex];
       selected.lon[index] = points.lon[sourceIndex];

@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE, wrapAngleDeg } from '../../geo/angles';
+import { computeLonScale, wrapAngleDeg } from '../../geo/angles';
 import { METERS_PER_DEGREE } from '../../geo/sphere';
 import type { BoundingBox } from '../../geo/types';
 import { findFloorIndex } from '../../math';
@@ -11,6 +11,9 @@ const THUMBNAIL_SIZE = 100;
 
 /** In thumbnail units: under 1 dp in the import preview, where the outline is largest. */
 const THUMBNAIL_TOLERANCE = 0.35;
+
+/** Keeps the rounding errors of a zero-length route from being scaled up to an outline. */
+const MIN_EXTENT_DEG = 1 / METERS_PER_DEGREE;
 
 /** Bounds both the work and the size of the stored record. */
 const SAMPLE_INTERVAL_COUNT = 256;
@@ -25,8 +28,8 @@ export function createThumbnail({ points, gapIndices }: RouteLine, bbox: Boundin
   const [minLon, minLat, maxLon, maxLat] = bbox;
   const centerLat = (minLat + maxLat) / 2;
   const centerLon = (minLon + maxLon) / 2;
-  const lonScale = Math.cos(centerLat * RADIANS_PER_DEGREE);
-  const extentDeg = Math.max((maxLon - minLon) * lonScale, maxLat - minLat, Number.EPSILON);
+  const lonScale = computeLonScale(centerLat);
+  const extentDeg = Math.max((maxLon - minLon) * lonScale, maxLat - minLat, MIN_EXTENT_DEG);
   const unitsPerDegree = THUMBNAIL_SIZE / extentDeg;
   const toCoordinate = (offsetDeg: number): number =>
     Math.round((THUMBNAIL_SIZE / 2 + offsetDeg * unitsPerDegree) * 10) / 10;
@@ -55,7 +58,7 @@ function listSampleIndices(points: RoutePoints): number[] {
   const intervalM = getTotalDistanceM(points) / SAMPLE_INTERVAL_COUNT;
   const lastIndex = points.cumDistM.length - 1;
   const indices = new Set([0]);
-  for (let sampleIndex = 0; sampleIndex < SAMPLE_INTERVAL_COUNT; sampleIndex++) {
+  for (let sampleIndex = 0; sampleIndex < SAMPLE_INTERVAL_COUNT; sampleIndex += 1) {
     const index = findFloorIndex(points.cumDistM, sampleIndex * intervalM);
     indices.add(index).add(Math.min(index + 1, lastIndex));
   }
