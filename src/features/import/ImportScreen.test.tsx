@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { createFakeDocument } from '@dev/fakes/fakeDocumentSource';
 import { createFakeServices } from '@dev/fakes/fakeServices';
@@ -51,6 +52,16 @@ test('asks before it discards a typed name', async () => {
 
   await pressControl('Leave');
   expect(getPathname()).toBe('/');
+});
+
+test('closes the keyboard, which would cover the discard dialog', async () => {
+  await openPreview(ONE_TRACK);
+  typeName('Sunday walk');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressControl('Cancel');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 test('saves the typed name on a second try after a full disk', async () => {

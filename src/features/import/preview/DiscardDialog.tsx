@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { AppDialog } from '@ui/components/AppDialog';
 
@@ -8,7 +9,11 @@ import { AppDialog } from '@ui/components/AppDialog';
 export function DiscardDialog({ hasUnsavedName }: { hasUnsavedName: boolean }): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedName, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasUnsavedName, ({ data }) => {
+    // A dialog avoids only a keyboard that opens after it.
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
   if (!blockedAction) return null;
 
   const dismissDialog = (): void => setBlockedAction(null);
