@@ -58,7 +58,7 @@ export function createBatchSplitter(
   }
 
   return {
-    onStartTag(name, markup, isSelfClosing) {
+    onStartTag(name, markup, isWholeElement) {
       const localName = name.slice(name.indexOf(':') + 1);
       let isIncluded = isChildIncluded(parent, localName);
       if (parent === document && (hasRoot || !isIncluded)) {
@@ -71,7 +71,7 @@ export function createBatchSplitter(
       if (isIncluded && batch.length >= batchLength && !isTextElement(localName)) splitBatch();
       isIncluded &&= batch.length < MAX_BATCH_LENGTH;
       if (isIncluded) batch += markup;
-      if (isSelfClosing) return;
+      if (isWholeElement) return;
       parent = { name, localName, isIncluded };
       openElements.push(parent);
     },

@@ -1,4 +1,6 @@
-const START_TAG_PATTERN = /<([^\s!?/<>]+)(?:\s+[^\s=/<>]+\s*=\s*(?:"[^"<]*"|'[^'<]*'))*\s*(\/?)>/y;
+/** A start tag, or the whole element if it has no children. */
+const START_TAG_PATTERN =
+  /<([^\s!?/<>]+)(?:\s+[^\s=/<>]+\s*=\s*(?:"[^"<]*"|'[^'<]*'))*\s*(\/>|>[^<]*<\/\1>|>)/y;
 
 /** CDATA, a comment, a processing instruction, or a DOCTYPE that declares no entities. */
 const SECTION_PATTERN = /<!\[CDATA\[[^]*?\]\]>|<!--[^]*?-->|<\?[^]*?\?>|<!DOCTYPE[^[>]*>/y;
@@ -12,7 +14,8 @@ const MAX_PENDING_LENGTH = 16 * 1024;
 export class MalformedXmlError extends Error {}
 
 export interface TagListener {
-  onStartTag: (name: string, markup: string, isSelfClosing: boolean) => void;
+  /** If `isWholeElement`, `markup` includes any text and end tag, and no `onEndTag` follows. */
+  onStartTag: (name: string, markup: string, isWholeElement: boolean) => void;
   onEndTag: (name: string) => void;
   /** Receives undecoded text or a CDATA section. Text can arrive in several parts. */
   onContent: (markup: string) => void;
@@ -61,7 +64,7 @@ function scanStartTag(text: string, index: number, listener: TagListener): numbe
   const match = START_TAG_PATTERN.exec(text);
   if (!match) return null;
   const markup = match[0];
-  listener.onStartTag(match[1], markup, match[2] === '/');
+  listener.onStartTag(match[1], markup, match[2] !== '>');
   return index + markup.length;
 }
 
