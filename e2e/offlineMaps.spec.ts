@@ -1,9 +1,13 @@
 import { expect, type Locator } from '@playwright/test';
+import sharp from 'sharp';
 
+import { normalizeBearingDeg, RADIANS_PER_DEGREE } from '@core/geo/angles';
 import { getTileKey } from '@core/tiles/tileRanges';
+import type { TileCoordinate } from '@core/tiles/types';
 import { createGpx } from '@dev/testing/routeBuilders';
+import { startTileServer } from '@dev/tileServer/tileServer';
 
-import { test } from './support/fixtures';
+import { test as appTest } from './support/fixtures';
 
 const ROUTE_FILE = {
   name: 'route.gpx',
@@ -15,6 +19,34 @@ const ROUTE_FILE = {
     ]),
   ),
 };
+
+/** A tile's hue encodes its zoom, and survives the map's desaturation. */
+const HUE_DEG_PER_ZOOM = 20;
+
+/** Uncompressed, so that the app does not take the single color for a blank tile. */
+function renderZoomTile({ z }: TileCoordinate) {
+  const background = `hsl(${z * HUE_DEG_PER_ZOOM}, 100%, 50%)`;
+  return sharp({ create: { width: 256, height: 256, channels: 3, background } })
+    .png({ compressionLevel: 0, colors: 2 })
+    .toBuffer();
+}
+
+/** Returns the zoom of the tile that is drawn left of the map's center. */
+async function readDrawnTileZoom(map: Locator) {
+  const screenshot = await map.page().screenshot({ clip: { x: 140, y: 390, width: 1, height: 1 } });
+  const [red, green, blue] = await sharp(screenshot).raw().toBuffer();
+  const hueRad = Math.atan2(Math.sqrt(3) * (green - blue), 2 * red - green - blue);
+  return Math.round(normalizeBearingDeg(hueRad / RADIANS_PER_DEGREE) / HUE_DEG_PER_ZOOM);
+}
+
+const test = appTest.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+  async tileServer({}, provide) {
+    const tileServer = await startTileServer({ renderTile: renderZoomTile });
+    await provide(tileServer);
+    await tileServer.close();
+  },
+});
 
 /** A 256 px tile source is drawn from the tiles of one zoom above the map's. */
 async function readTileZoom(map: Locator) {
@@ -50,7 +82,7 @@ test('acceptance check 5: Follow draws stored tiles at zoom 10–16 with the ser
   const map = app.locator('[data-testid=map]:visible');
   for (let zoom = 16; zoom >= 10; zoom -= 1) {
     await zoomToTileZoom(map, zoom);
-    await expect(map).toHaveAttribute('data-loaded-tile-zooms', new RegExp(`\\b${zoom}\\b`));
+    await expect.poll(() => readDrawnTileZoom(map)).toBe(zoom);
   }
 });
 
