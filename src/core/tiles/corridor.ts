@@ -17,7 +17,7 @@ interface RouteSample {
 }
 
 /** Evenly spaced positions that stand for a route, whatever its point count. */
-export interface SampledRoute {
+interface SampledRoute {
   samples: RouteSample[];
   /** No part of the route is farther than this from a sample. */
   maxErrorM: number;

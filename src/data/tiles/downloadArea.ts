@@ -17,7 +17,7 @@ import { MAX_CONCURRENT_REQUESTS, type TileRequestQueue } from './tileRequestQue
 /** Status 404 can mean "not rendered yet", so such tiles get further passes. */
 const RETRY_PASS_DELAYS_MS = [3000, 15_000];
 
-export interface DownloadContext extends Pick<Services, 'fileStore' | 'logger'> {
+interface DownloadContext extends Pick<Services, 'fileStore' | 'logger'> {
   tileRepository: TileRepository;
   requestQueue: TileRequestQueue;
   /** Updated in place as tiles are stored. */

@@ -7,7 +7,7 @@ import { writeFileAtomically } from '../atomicWrite';
 import { createTimeSlicer } from '../timeSlicer';
 import { getColumnPath, listAllTiles, listStoredTiles, TILE_DIRECTORY } from './tileDirectory';
 
-export interface TileFile extends FileInfo {
+interface TileFile extends FileInfo {
   tile: TileCoordinate;
 }
 

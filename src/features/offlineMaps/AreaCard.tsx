@@ -18,8 +18,10 @@ import { SPACING } from '@ui/tokens';
 import { AreaCardActions } from './AreaCardActions';
 import { getAreaChip } from './areaChip';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function formatAreaFigures(area: OfflineArea): string {
-  const size = joinMeasurement(formatByteSize(area.bytes));
+  const size = joinMeasurement(formatByteSize(area.bytes)).replace(' ', NO_BREAK_SPACE);
   return `Zoom ${formatZoomRange(area)} · ${formatCount(area.tileTotal, 'tile')} · ${size}`;
 }
 
@@ -54,7 +56,7 @@ export const AreaCard = memo(function AreaCard({ area }: { area: OfflineArea }):
         )}
         {isRouteDeleted && (
           <AppText variant="caption" color="onSurfaceVariant">
-            Its route was deleted. The map still works for any route in this area.
+            Its route was deleted. The saved tiles still show on any route in this area.
           </AppText>
         )}
       </View>

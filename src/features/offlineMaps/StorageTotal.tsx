@@ -12,14 +12,15 @@ export function StorageTotal(): ReactNode {
   const areaCount = useOfflineMapStore(
     ({ areas, unreadableAreaIds }) => areas.length + unreadableAreaIds.length,
   );
-  const total = totalBytes === undefined ? '… MB' : joinMeasurement(formatByteSize(totalBytes));
+  // Counts shared tiles twice and omits the view cache, so it serves only until the measurement.
+  const estimatedBytes = useOfflineMapStore(({ areas }) =>
+    areas.reduce((sumBytes, area) => sumBytes + area.bytes, 0),
+  );
+  const size = joinMeasurement(formatByteSize(totalBytes ?? estimatedBytes));
+  const total = totalBytes === undefined ? `About ${size}` : size;
   const caption = `used by ${formatCount(areaCount, 'map')}`;
   return (
-    <View
-      accessible
-      aria-label={totalBytes === undefined ? 'Measuring storage' : `${total} ${caption}`}
-      style={styles.total}
-    >
+    <View accessible aria-label={`${total} ${caption}`} style={styles.total}>
       <AppText variant="display">{total}</AppText>
       <AppText color="onSurfaceVariant">{caption}</AppText>
     </View>
