@@ -2,7 +2,7 @@ import * as Location from 'expo-location';
 
 import { mockLocationModule, mockLocationPermission } from '@dev/testing/device/expoLocation';
 
-import { getLocationAccess, requestLocationAccess } from './locationAccess';
+import { createLocationAccess } from './locationAccess';
 
 jest.mock('expo-location');
 jest.mock('expo-task-manager');
@@ -23,7 +23,7 @@ beforeEach(() => {
 
 test.each<[Partial<Location.LocationPermissionResponse>, string]>([
   [{ status: UNDETERMINED }, 'undetermined'],
-  [{ status: DENIED }, 'denied'],
+  [{ status: DENIED, canAskAgain: false }, 'denied'],
   [{ status: GRANTED, android: { accuracy: 'fine' } }, 'granted'],
   [{ status: GRANTED, android: { accuracy: 'coarse' } }, 'approximate'],
   [{ status: GRANTED, ios: { scope: 'whenInUse', accuracy: 'full' } }, 'granted'],
@@ -31,33 +31,48 @@ test.each<[Partial<Location.LocationPermissionResponse>, string]>([
 ])('reports the permission %j as %s', async (permission, expectedAccess) => {
   mockLocationPermission(permission);
 
-  expect(await getLocationAccess()).toBe(expectedAccess);
+  expect(await createLocationAccess().getAccess()).toBe(expectedAccess);
 });
 
 test.each([GRANTED, DENIED])('reports disabled services when permission is %s', async (status) => {
   mockLocationPermission({ status });
   jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(false);
 
-  expect(await getLocationAccess()).toBe('servicesDisabled');
+  expect(await createLocationAccess().getAccess()).toBe('servicesDisabled');
+});
+
+test('offers the prompt again after a one-time grant has expired', async () => {
+  mockLocationPermission({ status: DENIED, canAskAgain: true });
+
+  expect(await createLocationAccess().getAccess()).toBe('undetermined');
+});
+
+test('reports a refused prompt as denied although the system would prompt again', async () => {
+  mockPromptResult({ status: DENIED, canAskAgain: true });
+  const { getAccess, requestAccess } = createLocationAccess();
+
+  await requestAccess();
+
+  expect(await getAccess()).toBe('denied');
 });
 
 test('returns the access chosen in the prompt', async () => {
   mockPromptResult({ status: GRANTED, android: { accuracy: 'coarse' } });
 
-  expect(await requestLocationAccess()).toBe('approximate');
+  expect(await createLocationAccess().requestAccess()).toBe('approximate');
 });
 
 test('never reads or requests the background permission', async () => {
   mockPromptResult({ status: GRANTED });
 
-  await requestLocationAccess();
+  await createLocationAccess().requestAccess();
 
   expect(Location.getBackgroundPermissionsAsync).not.toHaveBeenCalled();
   expect(Location.requestBackgroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test('makes no request when access is already granted', async () => {
-  await requestLocationAccess();
+  await createLocationAccess().requestAccess();
 
   expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });

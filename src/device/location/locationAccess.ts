@@ -1,22 +1,33 @@
 import * as Location from 'expo-location';
 
-import type { LocationAccess } from '@services/locationSource';
+import type { LocationAccess, LocationSource } from '@services/locationSource';
 
-export async function getLocationAccess(): Promise<LocationAccess> {
-  // Checked first, because iOS reports the permission as denied while services are disabled.
-  if (!(await Location.hasServicesEnabledAsync())) return 'servicesDisabled';
+export function createLocationAccess(): Pick<LocationSource, 'getAccess' | 'requestAccess'> {
+  let hasPrompted = false;
 
-  const { granted, status, android, ios } = await Location.getForegroundPermissionsAsync();
-  if (!granted) return status === Location.PermissionStatus.DENIED ? 'denied' : 'undetermined';
+  async function getAccess(): Promise<LocationAccess> {
+    // Checked first, because iOS reports the permission as denied while services are disabled.
+    if (!(await Location.hasServicesEnabledAsync())) return 'servicesDisabled';
 
-  const isApproximate = android?.accuracy === 'coarse' || ios?.accuracy === 'reduced';
-  return isApproximate ? 'approximate' : 'granted';
-}
+    const { status, canAskAgain, android, ios } = await Location.getForegroundPermissionsAsync();
+    if (status === Location.PermissionStatus.UNDETERMINED) return 'undetermined';
+    if (status === Location.PermissionStatus.DENIED) {
+      // Android also reports `denied` for a one-time grant that has expired since an earlier launch.
+      return canAskAgain && !hasPrompted ? 'undetermined' : 'denied';
+    }
 
-export async function requestLocationAccess(): Promise<LocationAccess> {
-  // On Android a request can pause the activity even when it shows no prompt.
-  if ((await getLocationAccess()) === 'granted') return 'granted';
+    const isApproximate = android?.accuracy === 'coarse' || ios?.accuracy === 'reduced';
+    return isApproximate ? 'approximate' : 'granted';
+  }
 
-  await Location.requestForegroundPermissionsAsync();
-  return getLocationAccess();
+  async function requestAccess(): Promise<LocationAccess> {
+    // On Android a request can pause the activity even when it shows no prompt.
+    if ((await getAccess()) === 'granted') return 'granted';
+
+    await Location.requestForegroundPermissionsAsync();
+    hasPrompted = true;
+    return getAccess();
+  }
+
+  return { getAccess, requestAccess };
 }

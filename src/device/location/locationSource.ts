@@ -2,7 +2,7 @@ import type { LocationSource } from '@services/locationSource';
 import type { Services } from '@services/services';
 
 import { createBackgroundUpdates } from './backgroundUpdates';
-import { getLocationAccess, requestLocationAccess } from './locationAccess';
+import { createLocationAccess } from './locationAccess';
 import { watchPosition } from './positionWatcher';
 
 export function createLocationSource(
@@ -10,8 +10,7 @@ export function createLocationSource(
 ): LocationSource {
   return {
     ...createBackgroundUpdates(services),
-    getAccess: getLocationAccess,
-    requestAccess: requestLocationAccess,
+    ...createLocationAccess(),
     watchFixes: (intervalMs, listener) => watchPosition(intervalMs, listener, services.logger),
   };
 }
