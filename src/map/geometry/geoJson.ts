@@ -1,4 +1,4 @@
-import { wrapAngleDeg } from '@core/geo/angles';
+import { unwrapLon } from '@core/geo/angles';
 import type { BoundingBox, LatLon } from '@core/geo/types';
 
 /** Six decimals resolve 0.1 m. */
@@ -10,7 +10,7 @@ function roundCoordinate(valueDeg: number): number {
 
 /** Keeps the longitude within 180° of `referenceLon`, so a shape can cross the antimeridian. */
 export function convertToCoordinates({ lat, lon }: LatLon, referenceLon = lon): GeoJSON.Position {
-  return [roundCoordinate(referenceLon + wrapAngleDeg(lon - referenceLon)), roundCoordinate(lat)];
+  return [roundCoordinate(unwrapLon(lon, referenceLon)), roundCoordinate(lat)];
 }
 
 export function createFeature(

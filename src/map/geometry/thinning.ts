@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from '@core/geo/angles';
+import { computeLonScale } from '@core/geo/angles';
 import { METERS_PER_DEGREE } from '@core/geo/sphere';
 import { findFloorIndex } from '@core/math';
 import type { RouteModel } from '@core/route/routeModel';
@@ -23,7 +23,7 @@ function listKeptIndices({ lat, lon, cumDistM }: RoutePoints): number[] {
   let keptIndex = 0;
   while (keptIndex <= lastIndex) {
     keptIndices.push(keptIndex);
-    const metersPerLonDegree = METERS_PER_DEGREE * Math.cos(lat[keptIndex] * RADIANS_PER_DEGREE);
+    const metersPerLonDegree = METERS_PER_DEGREE * computeLonScale(lat[keptIndex]);
     let endIndex = keptIndex + 2;
     for (; endIndex <= lastIndex; endIndex += 1) {
       const pathM = cumDistM[endIndex] - cumDistM[keptIndex];

@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE, wrapAngleDeg } from '@core/geo/angles';
+import { computeLonScale, RADIANS_PER_DEGREE, wrapAngleDeg } from '@core/geo/angles';
 import { METERS_PER_DEGREE } from '@core/geo/sphere';
 import type { BoundingBox, LatLon } from '@core/geo/types';
 import { clamp } from '@core/math';
@@ -48,7 +48,7 @@ function unprojectPosition(x: number, y: number, zoom: number): LatLon {
 }
 
 export function computeMetersPerDp(lat: number, zoom: number): number {
-  return (360 * METERS_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE)) / (WORLD_SIZE * 2 ** zoom);
+  return (360 * METERS_PER_DEGREE * computeLonScale(lat)) / (WORLD_SIZE * 2 ** zoom);
 }
 
 /** Returns the viewport that shows `viewport.center` in the middle of the uncovered area. */

@@ -16,10 +16,10 @@ const CHEVRON_SPACING = 72;
 /** Over half the spacing, so that a later pass of the same path gets no chevrons in between. */
 const MIN_CHEVRON_DISTANCE = 40;
 
-/** Length in dp of the stretch that gives a chevron its direction. */
+/** Length in dp of the section that gives a chevron its direction. */
 const CHEVRON_LENGTH = 10;
 
-/** Lowest ratio of chord to arc on that stretch; a chevron on a sharper bend leaves the line. */
+/** Lowest ratio of chord to arc on that section; a chevron on a sharper bend leaves the line. */
 const MIN_STRAIGHTNESS = 0.75;
 
 /** Bounds the work on a long route at a high zoom. */
@@ -39,7 +39,7 @@ export interface ChevronSeries {
   count: number;
 }
 
-/** Covers the whole route, or only the stretch after `coveredDistanceM` when that is known. */
+/** Covers the whole route, or only the section after `coveredDistanceM` when that is known. */
 export function planChevrons(
   model: RouteModel,
   zoom: number,

@@ -1,5 +1,6 @@
 import { formatDuration } from '@core/format/time';
 import type { AreaSelection, StopReason } from '@core/tiles/types';
+import { MS_PER_MINUTE } from '@core/timeUnits';
 
 import type { NoticeProps } from '../components/Notice';
 
@@ -72,6 +73,6 @@ export function formatZoomRange({ minZoom, maxZoom }: AreaSelection): string {
 }
 
 export function formatTimeLeft(timeLeftMs: number): string {
-  const minutes = timeLeftMs / 60_000;
+  const minutes = timeLeftMs / MS_PER_MINUTE;
   return minutes < 1 ? 'Under a minute left' : `About ${formatDuration(minutes)} left`;
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { FollowSession } from '@core/follow/session';
+import { MS_PER_MINUTE } from '@core/timeUnits';
 import { useFollowStore } from '@state/storeHooks';
 import { AppText } from '@ui/components/AppText';
 import { Icon } from '@ui/components/Icon';
@@ -15,7 +16,7 @@ const COUNTDOWN_INTERVAL_MS = 15_000;
 
 function MuteCountdown({ mutedUntilMs }: { mutedUntilMs: number }): ReactNode {
   const nowMs = useCurrentTime(COUNTDOWN_INTERVAL_MS);
-  const minuteCount = Math.max(1, Math.ceil((mutedUntilMs - nowMs) / 60_000));
+  const minuteCount = Math.max(1, Math.ceil((mutedUntilMs - nowMs) / MS_PER_MINUTE));
   return <MuteLabel text={`Muted · ${minuteCount} min left`} />;
 }
 
