@@ -1,5 +1,4 @@
 import { listLevelTiles } from '@core/tiles/downloadOrder';
-import { isBlankTile } from '@core/tiles/tileImage';
 import { getTileKey, listRangeZooms } from '@core/tiles/tileRanges';
 import type { AreaProgress, TileCoordinate, TileCoverage } from '@core/tiles/types';
 import type { FileInfo } from '@services/fileStore';
@@ -7,15 +6,12 @@ import type { FileInfo } from '@services/fileStore';
 import { createTimeSlicer } from '../timeSlicer';
 import type { TileRepository } from './tileRepository';
 
-/** Below 1, so that a few good tiles stored before a server fault cannot hide it. */
-const BLANK_LEVEL_FRACTION = 0.9;
-
-export interface InventoryEntry {
+/** The fields of `FileInfo` are 0 for a tile that has never been stored. */
+export interface InventoryEntry extends FileInfo {
   tile: TileCoordinate;
   isNearRoute: boolean;
   /** A `stale` tile is on disk, but a re-download has yet to replace it. */
   state: 'missing' | 'stale' | 'current';
-  sizeBytes: number;
 }
 
 /** The tiles of an area in download order: one array for each zoom level. */
@@ -37,7 +33,13 @@ export async function readAreaInventory(
     for (const { tile, isNearRoute } of listLevelTiles(coverage, z)) {
       const info = storedKeys.has(getTileKey(tile)) ? await tileRepository.getTileInfo(tile) : null;
       const state = classifyFile(info, staleUntilMs);
-      level.push({ tile, isNearRoute, state, sizeBytes: info?.sizeBytes ?? 0 });
+      level.push({
+        tile,
+        isNearRoute,
+        state,
+        sizeBytes: info?.sizeBytes ?? 0,
+        modifiedAtMs: info?.modifiedAtMs ?? 0,
+      });
       await timeSlicer.yieldIfExpired();
     }
     inventory.push(level);
@@ -64,16 +66,4 @@ export function computeProgress(inventory: AreaInventory): AreaProgress {
     }
   }
   return progress;
-}
-
-/**
- * Returns the blank tiles of `level` if they are a server fault, which is when the tiles next to
- * the route are blank. Blank tiles elsewhere are open water.
- */
-export function findFaultyBlankEntries(level: InventoryEntry[]): InventoryEntry[] {
-  const storedEntries = level.filter(({ state }) => state !== 'missing');
-  const blankEntries = storedEntries.filter(({ sizeBytes }) => isBlankTile(sizeBytes));
-  const nearCount = storedEntries.filter(({ isNearRoute }) => isNearRoute).length;
-  const blankNearCount = blankEntries.filter(({ isNearRoute }) => isNearRoute).length;
-  return nearCount > 0 && blankNearCount >= nearCount * BLANK_LEVEL_FRACTION ? blankEntries : [];
 }

@@ -2,14 +2,11 @@ import { computeSpaceDeficitBytes, estimateTileBytes } from '@core/tiles/downloa
 import { isBlankTile } from '@core/tiles/tileImage';
 import { getTileKey, type TilePredicate } from '@core/tiles/tileRanges';
 import type { StopReason } from '@core/tiles/types';
+import type { FileInfo } from '@services/fileStore';
 import type { Services } from '@services/services';
 
-import {
-  findFaultyBlankEntries,
-  isPending,
-  type AreaInventory,
-  type InventoryEntry,
-} from './areaInventory';
+import { isPending, type AreaInventory, type InventoryEntry } from './areaInventory';
+import { findFaultyBlankEntries } from './blankLevel';
 import { requestTileWithRetries, waitForDelay } from './retry';
 import type { TileRepository } from './tileRepository';
 import { MAX_CONCURRENT_REQUESTS, type TileRequestQueue } from './tileRequestQueue';
@@ -105,9 +102,10 @@ async function downloadTile(
 ): Promise<StopReason | null> {
   const { tile } = entry;
 
-  function markStored(sizeBytes: number): null {
+  function markStored({ sizeBytes, modifiedAtMs }: FileInfo): null {
     entry.state = 'current';
     entry.sizeBytes = sizeBytes;
+    entry.modifiedAtMs = modifiedAtMs;
     onTileStored();
     return null;
   }
@@ -119,7 +117,7 @@ async function downloadTile(
 
   // The view cache may have stored the tile since the inventory was read.
   const cachedInfo = entry.state === 'missing' ? await tileRepository.getTileInfo(tile) : null;
-  if (cachedInfo) return markStored(cachedInfo.sizeBytes);
+  if (cachedInfo) return markStored(cachedInfo);
 
   const result = await requestTileWithRetries(requestQueue, tile, signal);
   if (!result.ok) return result.code === 'notFound' ? null : markFailed(result.code);
@@ -128,7 +126,7 @@ async function downloadTile(
   if (wouldEraseDetail) return markFailed('blankTiles');
 
   await tileRepository.saveTile(tile, result.value);
-  return markStored(result.value.length);
+  return markStored({ sizeBytes: result.value.length, modifiedAtMs: Date.now() });
 }
 
 /** Resolves to true if there was any blank level. */

@@ -39,7 +39,7 @@ export function sumFileBytes(files: FileInfo[]): number {
 
 export function createTileRepository(fileStore: FileStore): TileRepository {
   // One file operation at a time: a check and the write that depends on it are never interleaved.
-  const enqueueTask = createSerialQueue();
+  const enqueueOperation = createSerialQueue();
   const sizeBytesByPath = new Map<string, number>();
   let totalBytes = 0;
 
@@ -75,7 +75,7 @@ export function createTileRepository(fileStore: FileStore): TileRepository {
   ): Promise<void> {
     const timeSlicer = createTimeSlicer();
     for (const item of items) {
-      await enqueueTask(() => processItem(item));
+      await enqueueOperation(() => processItem(item));
       await timeSlicer.yieldIfExpired();
     }
   }
@@ -84,7 +84,7 @@ export function createTileRepository(fileStore: FileStore): TileRepository {
     urlTemplate: `${fileStore.getUri(TILE_DIRECTORY)}/{z}/{x}/{y}.png`,
     listAllTiles: (isIncluded) => listAllTiles(fileStore, isIncluded),
     listStoredTiles: (ranges) => listStoredTiles(fileStore, ranges),
-    getTileInfo: (tile) => enqueueTask(() => readInfo(getTilePath(tile))),
+    getTileInfo: (tile) => enqueueOperation(() => readInfo(getTilePath(tile))),
     async getTileFiles(tiles) {
       const files: TileFile[] = [];
       await enqueueEach(tiles, async (tile) => {
@@ -93,9 +93,9 @@ export function createTileRepository(fileStore: FileStore): TileRepository {
       });
       return files;
     },
-    saveTile: (tile, bytes) => enqueueTask(() => writeFile(getTilePath(tile), bytes)),
+    saveTile: (tile, bytes) => enqueueOperation(() => writeFile(getTilePath(tile), bytes)),
     saveTileIfMissing: (tile, bytes) =>
-      enqueueTask(async () => {
+      enqueueOperation(async () => {
         const path = getTilePath(tile);
         if (!(await readInfo(path))) await writeFile(path, bytes);
       }),

@@ -141,7 +141,7 @@ describe('progress', () => {
   });
 });
 
-test('a tile that always fails does not hold back the others after a resume', async () => {
+test('a tile that always fails does not block the others after a resume', async () => {
   const driver = await launchOfflineMaps();
   const { tileSource } = driver.fakes;
   tileSource.createResponse = (tile) => ({
@@ -191,6 +191,40 @@ describe('blank tiles', () => {
     const route = await downloadRoute(driver);
 
     expect(driver.getAvailability(route)).toBe('ready');
+  });
+
+  describe('beside the detailed tiles of an earlier area', () => {
+    async function startOverlappingDownload() {
+      const driver = await launchOfflineMaps();
+      await downloadRoute(driver);
+      driver.fakes.tileSource.createResponse = ({ z }) => ({
+        status: 200,
+        bytes: createPngBytes(z === 16 ? 103 : 1000),
+      });
+      delayTileResponses(driver.fakes, 100);
+      const route = await driver.addRoute(createDiagonalGpx({ sideM: 4000 }));
+      await driver.startDownload(route, { minZoom: 16 });
+      return { driver, route };
+    }
+
+    test('are a server fault', async () => {
+      const { driver, route } = await startOverlappingDownload();
+
+      await jest.runAllTimersAsync();
+
+      expect(driver.getArea(route)).toMatchObject({ status: 'failed', stopReason: 'blankTiles' });
+    });
+
+    test('are still a server fault after a pause', async () => {
+      const { driver, route } = await startOverlappingDownload();
+      await jest.advanceTimersByTimeAsync(5000);
+      await driver.getState().pauseDownload(driver.getArea(route).id);
+
+      await driver.getState().resumeDownload(driver.getArea(route).id);
+      await jest.runAllTimersAsync();
+
+      expect(driver.getArea(route)).toMatchObject({ status: 'failed', stopReason: 'blankTiles' });
+    });
   });
 
   test('are fetched again when the download was paused partway through a blank level', async () => {
