@@ -15,6 +15,7 @@ describe('the same file saved another way gives the same result', () => {
     </trkseg>
   </trk>
 </gpx>`;
+  const latin1Text = text.replace('UTF-8', 'ISO-8859-1');
   const utf16Text = `\uFEFF${text.replace('UTF-8', 'UTF-16')}`;
 
   test.each<[string, string | Uint8Array]>([
@@ -22,7 +23,8 @@ describe('the same file saved another way gives the same result', () => {
     ['a byte order mark', `\uFEFF${text}`],
     ['UTF-16LE', Buffer.from(utf16Text, 'utf16le')],
     ['UTF-16BE', Buffer.from(utf16Text, 'utf16le').swap16()],
-    ['declared ISO-8859-1', Buffer.from(text.replace('UTF-8', 'ISO-8859-1'), 'latin1')],
+    ['declared ISO-8859-1', Buffer.from(latin1Text, 'latin1')],
+    ['blank lines before declared ISO-8859-1', Buffer.from(`\r\n\r\n${latin1Text}`, 'latin1')],
     ['decomposed accents', text.normalize('NFD')],
     ['numeric entities', text.replace('ê', '&#234;').replace('é', '&#xE9;')],
     ['CRLF line ends', text.replaceAll('\n', '\r\n')],

@@ -15,6 +15,9 @@ const DEFAULT_BATCH_LENGTH = 4 * 1024;
 /** Limit on each of tracks, segments and waypoints; bounds the size of a stored record. */
 const MAX_ELEMENT_COUNT = 10_000;
 
+/** Tab, line feed, carriage return and space. */
+const WHITESPACE_BYTES = [0x09, 0x0a, 0x0d, 0x20];
+
 export function* parseGpx(
   bytes: Uint8Array,
   batchLength = DEFAULT_BATCH_LENGTH,
@@ -23,7 +26,7 @@ export function* parseGpx(
   const content = createGpxContent();
   const splitter = createBatchSplitter(batchLength, (batch) => readBatch(batch, content));
   const scanner = createTagScanner(splitter);
-  const decoder = new TextDecoder(sniffEncoding(bytes, { xml: true }));
+  const decoder = new TextDecoder(detectEncoding(bytes));
 
   for (let offset = 0; offset < bytes.length; offset += batchLength) {
     yield offset / bytes.length;
@@ -43,6 +46,13 @@ export function* parseGpx(
   // Pending markup with a `>` in it has failed to match although it is complete.
   const isTruncated = rootState === 'open' && !pendingMarkup.includes('>');
   return { ok: false, code: isTruncated ? 'truncated' : 'malformed' };
+}
+
+/** Skips blank lines first, because the sniffer reads an XML declaration only at offset 0. */
+function detectEncoding(bytes: Uint8Array): string {
+  const head = bytes.subarray(0, DEFAULT_BATCH_LENGTH);
+  const contentOffset = head.findIndex((byte) => !WHITESPACE_BYTES.includes(byte));
+  return sniffEncoding(head.subarray(Math.max(contentOffset, 0)), { xml: true });
 }
 
 function hasTooManyElements({ tracks, routes, waypoints, segmentCount }: GpxContent): boolean {
