@@ -2,6 +2,11 @@ export function clamp(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
+/** Returns a value in [0, `modulus`), also for a negative `value`. */
+export function computeModulo(value: number, modulus: number): number {
+  return ((value % modulus) + modulus) % modulus;
+}
+
 /** Returns `start` when `fraction` is 0 and `end` when it is 1. */
 export function interpolate(start: number, end: number, fraction: number): number {
   return start + (end - start) * fraction;

@@ -9,6 +9,7 @@ import {
 import type { Services } from '@services/services';
 
 import { writeFileAtomically } from './atomicWrite';
+import { boundingBoxSchema, thumbnailSchema } from './fieldSchemas';
 import { createRecordCollection, type RecordCollection } from './recordCollection';
 
 const FORMAT_VERSION = 1;
@@ -21,8 +22,8 @@ const areaSchema: z.ZodType<OfflineArea> = z.object({
   id: z.string(),
   routeId: z.string(),
   routeName: z.string(),
-  thumbnailPoints: z.array(z.tuple([z.number(), z.number()])),
-  bbox: z.tuple([z.number(), z.number(), z.number(), z.number()]),
+  thumbnailPoints: thumbnailSchema,
+  bbox: boundingBoxSchema,
   shape: z.enum(['box', 'corridor']),
   minZoom: countSchema,
   maxZoom: countSchema,

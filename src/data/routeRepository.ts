@@ -1,20 +1,14 @@
 import { z } from 'zod';
 
 import { decodePointsFile, encodePointsFile } from '@core/route/pointsFile';
-import type { Route, RouteGeometry, ThumbnailPoint } from '@core/route/types';
+import type { Route, RouteGeometry } from '@core/route/types';
 import type { Services } from '@services/services';
 
 import { writeFileAtomically } from './atomicWrite';
+import { boundingBoxSchema, thumbnailSchema } from './fieldSchemas';
 import { createRecordCollection, type RecordListing } from './recordCollection';
 
 const POINTS_DIRECTORY = 'routes';
-
-/** A tuple schema for each vertex would dominate the launch time with hundreds of routes. */
-function isThumbnail(value: unknown): boolean {
-  const isPoint = (point: unknown): boolean =>
-    Array.isArray(point) && typeof point[0] === 'number' && typeof point[1] === 'number';
-  return Array.isArray(value) && value.every(isPoint);
-}
 
 const routeSchema: z.ZodType<Route> = z.object({
   id: z.string(),
@@ -27,10 +21,10 @@ const routeSchema: z.ZodType<Route> = z.object({
   descentM: z.number().nullable(),
   minEleM: z.number().nullable(),
   maxEleM: z.number().nullable(),
-  bbox: z.tuple([z.number(), z.number(), z.number(), z.number()]),
+  bbox: boundingBoxSchema,
   hasElevation: z.boolean(),
   offlineAreaId: z.string().nullable(),
-  thumbnailPoints: z.custom<ThumbnailPoint[]>(isThumbnail),
+  thumbnailPoints: thumbnailSchema,
   gapIndices: z.array(z.int().nonnegative()),
   isReversed: z.boolean(),
 });

@@ -13,7 +13,7 @@ const GPX_TEXT = createGpxXml(createTrackXml('Ridge', createLineXml(0, 1000)));
 const DRAFT = importGpxText(GPX_TEXT);
 
 /** Runs the launch sequence of the app and returns the getter of the route state. */
-async function launch(fakes: FakeServices) {
+async function launchApp(fakes: FakeServices) {
   const stores = createStores(fakes);
   await loadStores(fakes, stores);
   return stores.routeStore.getState;
@@ -22,7 +22,7 @@ async function launch(fakes: FakeServices) {
 async function launchWithRoute() {
   const fakes = createFakeServices();
   const route = await seedRoute(fakes, GPX_TEXT);
-  return { fakes, route, getState: await launch(fakes) };
+  return { fakes, route, getState: await launchApp(fakes) };
 }
 
 function listNames({ routes }: RouteState) {
@@ -36,7 +36,7 @@ test('lists routes newest first without opening a points file', async () => {
   jest.useFakeTimers({ now: Date.now() + 1000, advanceTimers: true });
   await getState().saveRoute(DRAFT, 'Newer');
 
-  const getNextState = await launch(fakes);
+  const getNextState = await launchApp(fakes);
 
   expect(listNames(getNextState())).toEqual(['Newer', 'Ridge']);
   expect(fakes.fileStore.readPaths).toEqual([]);
@@ -50,7 +50,7 @@ test('keeps both of two concurrent updates', async () => {
     getState().updateRoute(route.id, { isReversed: true }),
   ]);
 
-  const getNextState = await launch(fakes);
+  const getNextState = await launchApp(fakes);
   expect(getNextState().routes).toMatchObject([{ name: 'Renamed', isReversed: true }]);
 });
 
@@ -75,7 +75,7 @@ test('deletes no points file when the records cannot be listed', async () => {
   const { fakes } = await launchWithRoute();
   jest.spyOn(fakes.keyValueStore, 'listEntries').mockRejectedValue(new Error('Database locked'));
 
-  const getState = await launch(fakes);
+  const getState = await launchApp(fakes);
 
   expect(getState().status).toBe('failed');
   expect(fakes.fileStore.listFilePaths()).toHaveLength(1);
@@ -89,7 +89,7 @@ describe.each([
     const { fakes } = await launchWithRoute();
     const { id } = await seedRoute(fakes, GPX_TEXT);
     fakes.disk.items.set(`routes/${id}`, json);
-    return { fakes, id, getState: await launch(fakes) };
+    return { fakes, id, getState: await launchApp(fakes) };
   }
 
   test('is reported and affects no other route', async () => {
@@ -131,13 +131,13 @@ describe.each<[string, (state: RouteState, routeId: string) => Promise<unknown>]
     'leaves exactly the listed routes on disk after %s at any write',
     async (fault) => {
       expect.hasAssertions();
-      for (let writeNumber = await countWrites(); writeNumber > 0; writeNumber--) {
+      for (let writeNumber = await countWrites(); writeNumber > 0; writeNumber -= 1) {
         const { fakes, route, getState } = await launchWithRoute();
         fakes.disk[fault](writeNumber);
 
         await runOperation(getState(), route.id);
         const nextFakes = relaunchFakeServices(fakes);
-        const { routes, loadGeometry } = (await launch(nextFakes))();
+        const { routes, loadGeometry } = (await launchApp(nextFakes))();
 
         expect(routes).toEqual(getState().routes);
         expect(nextFakes.fileStore.listFilePaths()).toEqual(

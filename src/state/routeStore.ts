@@ -37,14 +37,14 @@ export function createRouteStore(
 ): RouteStore {
   const { createId, logger } = services;
   const repository = createRouteRepository(services);
-  const enqueue = createSerialQueue();
+  const enqueueOperation = createSerialQueue();
 
   async function enqueueWrite<Outcome>(
     errorMessage: string,
     write: () => Promise<Outcome>,
   ): Promise<Outcome | { ok: false; code: 'writeFailed' }> {
     try {
-      return await enqueue(write);
+      return await enqueueOperation(write);
     } catch (error) {
       logger.logError(errorMessage, error);
       return { ok: false, code: 'writeFailed' };
@@ -57,7 +57,7 @@ export function createRouteStore(
     unreadableIds: [],
 
     loadRoutes: () =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         try {
           const { records, unreadableIds } = await repository.listRoutes();
           set({ status: 'ready', routes: records.sort(compareNewestFirst), unreadableIds });

@@ -1,6 +1,7 @@
 import { computeTileWidthM, convertLatToTileY, convertLonToTileX } from './mercator';
 import type { TileRange } from './types';
 import type { LatLon } from '../geo/types';
+import { computeModulo } from '../math';
 import { getTotalDistanceM, interpolatePosition } from '../route/routePoints';
 import type { RoutePoints } from '../route/types';
 
@@ -71,7 +72,7 @@ export function computeCorridorRanges(
       const halfChord = Math.sqrt(Math.max(0, radius * radius - columnOffset * columnOffset));
       const minY = Math.max(0, Math.floor(centerY - halfChord));
       const maxY = Math.min(scale - 1, Math.floor(centerY + halfChord));
-      const x = ((column % scale) + scale) % scale;
+      const x = computeModulo(column, scale);
 
       const lastRange = lastRangeByColumn.get(x);
       if (lastRange && minY <= lastRange.maxY && maxY >= lastRange.minY) {

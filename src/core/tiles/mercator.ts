@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from '../geo/angles';
+import { computeLonScale, RADIANS_PER_DEGREE } from '../geo/angles';
 import { METERS_PER_DEGREE } from '../geo/sphere';
 import { clamp } from '../math';
 
@@ -33,5 +33,5 @@ export function convertTileYToLat(y: number, zoom: number): number {
 
 /** Returns the ground distance across a tile at `lat`. */
 export function computeTileWidthM(lat: number, zoom: number): number {
-  return (360 * METERS_PER_DEGREE * Math.cos(clampLatitude(lat) * RADIANS_PER_DEGREE)) / 2 ** zoom;
+  return (360 * METERS_PER_DEGREE * computeLonScale(clampLatitude(lat))) / 2 ** zoom;
 }

@@ -6,6 +6,7 @@ import {
 } from './mercator';
 import type { TileCoordinate, TileRange } from './types';
 import type { BoundingBox, LatLon } from '../geo/types';
+import { computeModulo } from '../math';
 
 export type TilePredicate = (tile: TileCoordinate) => boolean;
 
@@ -14,16 +15,10 @@ export function getTileKey({ z, x, y }: TileCoordinate): string {
   return `${z}/${x}/${y}`;
 }
 
-/** Returns the equivalent column in [0, 2^`z`). */
-function wrapTileX(x: number, z: number): number {
-  const columnCount = 2 ** z;
-  return ((x % columnCount) + columnCount) % columnCount;
-}
-
 export function findTileAt({ lat, lon }: LatLon, z: number): TileCoordinate {
   return {
     z,
-    x: wrapTileX(Math.floor(convertLonToTileX(lon, z)), z),
+    x: computeModulo(Math.floor(convertLonToTileX(lon, z)), 2 ** z),
     y: Math.floor(convertLatToTileY(lat, z)),
   };
 }
@@ -34,7 +29,7 @@ export function computeBoxRanges(bbox: BoundingBox, z: number): TileRange[] {
   const columnCount = 2 ** z;
   const westX = Math.floor(convertLonToTileX(minLon, z));
   const eastX = Math.floor(convertLonToTileX(maxLon, z));
-  const minX = wrapTileX(westX, z);
+  const minX = computeModulo(westX, columnCount);
   const maxX = minX + Math.min(eastX - westX, columnCount - 1);
   const minY = Math.floor(convertLatToTileY(maxLat, z));
   const maxY = Math.floor(convertLatToTileY(minLat, z));

@@ -7,7 +7,7 @@ import type { Logger } from '@services/system';
 
 import type { OfflineMapStore } from './offlineMapState';
 
-/** Keeps the areas in the store and their records in step, and tells which tiles they need. */
+/** Synchronizes the areas in the store with their records, and looks up the tiles they need. */
 export interface AreaCatalog {
   findArea: (areaId: string) => OfflineArea | undefined;
   findCoverage: (areaId: string) => TileCoverage | undefined;
@@ -48,7 +48,7 @@ export function createAreaCatalog(
     store.setState({ coverageByAreaId });
   }
 
-  /** Reads the area when its turn comes, so that a late write cannot restore a deleted record. */
+  /** Reads the area when the write starts, so that a late one cannot restore a deleted record. */
   async function saveCurrentRecord(areaId: string): Promise<void> {
     const area = findArea(areaId);
     if (area) await repository.saveRecord(areaId, area);

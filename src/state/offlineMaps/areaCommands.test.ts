@@ -115,7 +115,7 @@ describe('startRefresh', () => {
 });
 
 describe('deleteArea', () => {
-  test('leaves nothing behind when the area is downloading', async () => {
+  test('leaves no file or record when the area is downloading', async () => {
     const { driver, areaId } = await startSlowRefresh();
 
     await driver.getState().deleteArea(areaId);
@@ -127,7 +127,7 @@ describe('deleteArea', () => {
     );
   });
 
-  test('spares the tiles of an area that starts during the deletion', async () => {
+  test('keeps the tiles of an area that starts during the deletion', async () => {
     const { driver, route, areaId } = await launchWithArea();
 
     await Promise.all([driver.getState().deleteArea(areaId), driver.startDownload(route)]);

@@ -15,7 +15,7 @@ export function createAreaCommands(
 ): AreaCommands {
   const { store, catalog } = context;
   const { createId, fileStore, logger } = context.services;
-  const enqueue = createSerialQueue();
+  const enqueueCommand = createSerialQueue();
 
   const deleteArea: AreaCommands['deleteArea'] = async (areaId) => {
     if (!catalog.findArea(areaId) && !store.getState().unreadableAreaIds.includes(areaId)) {
@@ -100,15 +100,15 @@ export function createAreaCommands(
         store.setState({ loadStatus: 'failed' });
         return;
       }
-      enqueue(() => loadCoverages(context))
+      enqueueCommand(() => loadCoverages(context))
         .then(() => verifyAreas(context))
         .catch((error: unknown) => logger.logError('Failed to verify the stored areas', error));
     },
-    startDownload: (...parameters) => enqueue(() => startDownload(...parameters)),
-    pauseDownload: (areaId) => enqueue(() => scheduler.dequeueArea(areaId)),
-    resumeDownload: (areaId) => enqueue(() => resumeDownload(areaId)),
-    startRefresh: (areaId) => enqueue(() => startRefresh(areaId)),
-    cancelRefresh: (areaId) => enqueue(() => cancelRefresh(areaId)),
-    deleteArea: (areaId) => enqueue(() => deleteArea(areaId)),
+    startDownload: (...parameters) => enqueueCommand(() => startDownload(...parameters)),
+    pauseDownload: (areaId) => enqueueCommand(() => scheduler.dequeueArea(areaId)),
+    resumeDownload: (areaId) => enqueueCommand(() => resumeDownload(areaId)),
+    startRefresh: (areaId) => enqueueCommand(() => startRefresh(areaId)),
+    cancelRefresh: (areaId) => enqueueCommand(() => cancelRefresh(areaId)),
+    deleteArea: (areaId) => enqueueCommand(() => deleteArea(areaId)),
   };
 }

@@ -188,7 +188,7 @@ describe.each([
     expect(driver.listStoredKeys()).toEqual(expectedKeys);
   });
 
-  test('gives up its tiles once it is deleted', async () => {
+  test('releases its tiles once it is deleted', async () => {
     const { driver, corruptId, otherRoute } = await launchWithCorruptArea();
 
     await driver.getState().deleteArea(corruptId);

@@ -40,8 +40,8 @@ export async function loadCoverages(context: OfflineMapContext): Promise<void> {
 }
 
 /**
- * Deletes the unused tiles of an area whose record is gone. The coverage file goes last, so the next
- * launch can finish the job. Never rejects.
+ * Deletes the unused tiles of an area whose record is gone. The coverage file is deleted last, so
+ * that the next launch can complete an interrupted deletion. Never rejects.
  */
 export async function deleteAreaFiles(context: OfflineMapContext, areaId: string): Promise<void> {
   const { services, catalog, areaRepository, tileRepository, viewCache } = context;

@@ -2,7 +2,7 @@ import type { RouteStore } from '../routeStore';
 import type { OfflineMapContext } from './offlineMapContext';
 import { selectRouteArea } from './selectors';
 
-/** Keeps each `Route.offlineAreaId` and `OfflineArea.routeName` in step with the other side. */
+/** Synchronizes `Route.offlineAreaId` with the areas, and `OfflineArea.routeName` with the routes. */
 export function watchRouteLinks(
   { store, catalog }: OfflineMapContext,
   routeStore: RouteStore,

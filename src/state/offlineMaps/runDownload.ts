@@ -62,7 +62,7 @@ async function downloadAndVerify(
     onTileStored: createProgressReporter(context, area, inventory),
   });
 
-  // The disk decides whether the area is complete, not the downloader's own count.
+  // `tileDone` comes from a directory listing, because a tile in `inventory` can have been lost.
   const tileDone = (await tileRepository.listStoredTiles(coverage.ranges)).length;
   await catalog.updateArea(area.id, { ...computeProgress(inventory), tileDone });
   return stopReason ?? (tileDone === area.tileTotal ? null : 'tilesLost');

@@ -78,7 +78,7 @@ test('never requests a view that was shown while requests were suspended', async
   expect(driver.fakes.tileSource.requestedTiles).toEqual([]);
 });
 
-test('gives up on the view when the server refuses', async () => {
+test('drops the pending tiles when the server refuses', async () => {
   const driver = await launchOfflineMaps();
   driver.fakes.tileSource.createResponse = () => ({ status: 429, bytes: new Uint8Array() });
 
