@@ -1,10 +1,8 @@
 import type { Map as MapLibreMap } from 'maplibre-gl';
 
-import { normalizeBearingDeg } from '@core/geo/angles';
-
 /**
  * Mirrors the state of the canvas in attributes of its container, where browser tests read it:
- * `data-idle`, `data-zoom` and `data-bearing`.
+ * `data-idle` and `data-zoom`.
  */
 export function publishMapState(map: MapLibreMap): void {
   const { dataset } = map.getContainer();
@@ -19,6 +17,5 @@ export function publishMapState(map: MapLibreMap): void {
   });
   map.on('moveend', () => {
     dataset.zoom = map.getZoom().toFixed(2);
-    dataset.bearing = normalizeBearingDeg(map.getBearing()).toFixed(0);
   });
 }
