@@ -1,5 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
-import type * as ExpoLinking from 'expo-linking';
+import * as ExpoLinking from 'expo-linking';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { Fragment } from 'react';
@@ -17,9 +17,7 @@ import { AppProviders } from './AppProviders';
 /** Unlike `renderApp`, lets the router ask the system for `launchUrl`, as it does on a phone. */
 async function mountApp(fakes: FakeServices, stores: Stores, launchUrl: string) {
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(launchUrl);
-  jest
-    .spyOn(jest.requireMock<typeof ExpoLinking>('expo-linking'), 'getLinkingURL')
-    .mockReturnValue(launchUrl);
+  jest.spyOn(ExpoLinking, 'getLinkingURL').mockReturnValue(launchUrl);
   render(
     <AppProviders
       services={fakes}

@@ -43,15 +43,17 @@ test('disables saving while the name is blank', async () => {
   expect(screen.getByRole('button', { name: 'Save route' })).toBeDisabled();
 });
 
-test('asks before it discards a typed name', async () => {
+test.each([
+  ['Keep editing', '/import'],
+  ['Leave', '/'],
+])('asks before it discards a typed name, and %s leads to %s', async (answer, expectedPathname) => {
   const { getPathname } = await openPreview(ONE_TRACK);
   typeName('Sunday walk');
-
   await pressControl('Cancel');
-  expect(getPathname()).toBe('/import');
 
-  await pressControl('Leave');
-  expect(getPathname()).toBe('/');
+  await pressControl(answer);
+
+  expect(getPathname()).toBe(expectedPathname);
 });
 
 test('closes the keyboard, which would cover the discard dialog', async () => {

@@ -54,16 +54,28 @@ test.each([
   expect(await screen.findByDisplayValue(expectedName)).toBeOnTheScreen();
 });
 
-test('a second file replaces the preview of the first', async () => {
-  const { getPathname } = await renderApp({ fakes: createFakesWithAttachments() });
-  await emitSystemLink(ANDROID_URI);
-  fireEvent.changeText(screen.getByLabelText('Route name'), 'Typed for the first file');
+describe('a second file', () => {
+  async function openTwoFiles() {
+    const app = await renderApp({ fakes: createFakesWithAttachments() });
+    await emitSystemLink(ANDROID_URI);
+    fireEvent.changeText(screen.getByLabelText('Route name'), 'Typed for the first file');
+    await emitSystemLink(IOS_URI);
+    return app;
+  }
 
-  await emitSystemLink(IOS_URI);
-  expect(screen.getByLabelText('Route name')).toHaveDisplayValue('From iOS');
+  test('replaces the preview of the first', async () => {
+    await openTwoFiles();
 
-  await pressControl('Cancel');
-  expect(getPathname()).toBe('/');
+    expect(screen.getByLabelText('Route name')).toHaveDisplayValue('From iOS');
+  });
+
+  test('adds no screen to the stack', async () => {
+    const { getPathname } = await openTwoFiles();
+
+    await pressControl('Cancel');
+
+    expect(getPathname()).toBe('/');
+  });
 });
 
 test('explains a file that can no longer be opened', async () => {
