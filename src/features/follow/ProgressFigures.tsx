@@ -36,5 +36,11 @@ export function ProgressFigures({ model, session }: ProgressFiguresProps): React
 
 const styles = StyleSheet.create({
   // A banner slides out from under the card.
-  card: { zIndex: 1, paddingTop: SPACING.sm, paddingBottom: 10, borderRadius: RADIUS.lg },
+  card: {
+    zIndex: 1,
+    paddingTop: SPACING.sm,
+    paddingBottom: 10,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.lg,
+  },
 });

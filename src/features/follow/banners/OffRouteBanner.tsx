@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCompassDirection } from '@core/format/compassDirection';
 import type { FollowSession } from '@core/follow/session';
+import { formatCompassDirection } from '@core/format/compassDirection';
 import { formatProximity, joinMeasurement } from '@core/format/measurements';
 import { useSettings } from '@state/storeHooks';
 import { AppText } from '@ui/components/AppText';
