@@ -4,21 +4,13 @@ import sharp from 'sharp';
 import { normalizeBearingDeg, RADIANS_PER_DEGREE } from '@core/geo/angles';
 import { getTileKey } from '@core/tiles/tileRanges';
 import type { TileCoordinate } from '@core/tiles/types';
-import { createGpx } from '@dev/testing/routeBuilders';
-import { startTileServer } from '@dev/tileServer/tileServer';
+import { createDiagonalGpx } from '@dev/testing/builders/gpx';
 
-import { test as appTest } from './support/fixtures';
+import { expectText, getButton, pressButton } from './support/appControls';
+import { test } from './support/fixtures';
+import { createPickedFile } from './support/pickedFile';
 
-const ROUTE_FILE = {
-  name: 'route.gpx',
-  mimeType: 'application/gpx+xml',
-  buffer: Buffer.from(
-    createGpx([
-      [0, 0],
-      [800, 800],
-    ]),
-  ),
-};
+const ROUTE_FILE = createPickedFile('route.gpx', createDiagonalGpx({ sideM: 800 }));
 
 /** A tile's hue encodes its zoom, and survives the map's desaturation. */
 const HUE_DEG_PER_ZOOM = 20;
@@ -39,15 +31,6 @@ async function readDrawnTileZoom(map: Locator) {
   return Math.round(normalizeBearingDeg(hueRad / RADIANS_PER_DEGREE) / HUE_DEG_PER_ZOOM);
 }
 
-const test = appTest.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
-  async tileServer({}, provide) {
-    const tileServer = await startTileServer({ renderTile: renderZoomTile });
-    await provide(tileServer);
-    await tileServer.close();
-  },
-});
-
 /** A 256 px tile source is drawn from the tiles of one zoom above the map's. */
 async function readTileZoom(map: Locator) {
   await expect(map).toHaveAttribute('data-idle', 'true');
@@ -62,6 +45,8 @@ async function zoomToTileZoom(map: Locator, targetZoom: number) {
     await expect.poll(() => readTileZoom(map)).toBe(zoom);
   }
 }
+
+test.use({ tileServerOptions: { renderTile: renderZoomTile } });
 
 test('acceptance check 5: Follow draws stored tiles at zoom 10–16 with the server stopped', async ({
   app,
@@ -94,15 +79,15 @@ test('a download that the server paused resumes from the missing tiles after a r
   tileServer.setFaults({ failure: 'tooManyRequests', minZoom: 16 });
   await simulator.importFile(ROUTE_FILE);
   await simulator.startDownload();
-  await app.getByText('The map server is busy').waitFor({ timeout: 120_000 });
+  await expectText(app, 'The map server is busy');
   await simulator.returnToRoutes();
   await simulator.relaunchApp();
   tileServer.setFaults({ failure: 'none' });
   tileServer.clearRequests();
 
   await simulator.openPath('/offline-maps');
-  await app.getByRole('button', { name: /^Resume/ }).click();
-  await app.getByRole('button', { name: /^Re-download/ }).waitFor({ timeout: 120_000 });
+  await pressButton(app, /^Resume/);
+  await expect(getButton(app, /^Re-download/)).toBeVisible();
 
   const requests = tileServer.getRequests();
   expect(new Set(requests.map(({ z }) => z))).toEqual(new Set([16]));

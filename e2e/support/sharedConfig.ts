@@ -22,8 +22,9 @@ function findChromium(): string {
 
 /** Runs against a fresh export of dev/browser, or against the running server at `APP_URL`. */
 export const sharedConfig = defineConfig({
-  timeout: 360_000,
-  expect: { timeout: 30_000 },
+  // Long enough for a map download on a busy machine. A passing test does not wait for them.
+  timeout: 600_000,
+  expect: { timeout: 120_000 },
   fullyParallel: true,
   // Chromium's software WebGL uses several cores, and a container can report those of its host.
   workers: 1,
@@ -32,7 +33,7 @@ export const sharedConfig = defineConfig({
   outputDir: path.join(PROJECT_DIRECTORY, 'test-results'),
   use: {
     baseURL: process.env.APP_URL ?? EXPORT_URL,
-    actionTimeout: 30_000,
+    actionTimeout: 120_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     // The time zone of the generated terrain, so that sunset times read sensibly.

@@ -10,8 +10,6 @@ import { FIX_INTERVAL_MS, type WalkOptions } from '@dev/walk/walkStore';
 import { getButton, pressButton } from './appControls';
 import type { PickedFile } from './pickedFile';
 
-/** A dev server builds the bundle during the first launch. */
-const LAUNCH_TIMEOUT_MS = 120_000;
 const DOWNLOAD_TIMEOUT_MS = 240_000;
 
 const WALK_STEP_M = 30;
@@ -42,10 +40,7 @@ function createAppDriver(page: Page) {
   const startButton = getButton(app, 'Start following');
 
   async function waitForLaunch() {
-    await page
-      .getByLabel('Simulator')
-      .locator('h1')
-      .waitFor({ state: 'attached', timeout: LAUNCH_TIMEOUT_MS });
+    await page.getByLabel('Simulator').locator('h1').waitFor({ state: 'attached' });
   }
 
   function openPath(path: string) {

@@ -1,1 +1,0 @@
-export { createGpx } from './builders/gpx';
