@@ -1,8 +1,11 @@
-import { EntityDecoder } from '@nodable/entities';
-import { XMLParser } from 'fast-xml-parser';
-
-import { MalformedXmlError } from './tagScanner';
 import type { GpxTrack } from './types';
+import {
+  findChild,
+  findChildren,
+  getChildText,
+  parseRootElement,
+  type XmlElement,
+} from './xmlTree';
 import type { LatLon } from '../geo/types';
 import { normalizeRouteName } from '../route/routeName';
 import type { Waypoint } from '../route/types';
@@ -10,28 +13,6 @@ import type { Waypoint } from '../route/types';
 /** Below the Dead Sea and above Everest: values outside are placeholders, such as 9999. */
 const MIN_ELEVATION_M = -500;
 const MAX_ELEVATION_M = 9000;
-
-type ElementName =
-  | 'gpx'
-  | 'metadata'
-  | 'name'
-  | 'ele'
-  | 'wpt'
-  | 'trk'
-  | 'trkseg'
-  | 'trkpt'
-  | 'rte'
-  | 'rtept'
-  | 'extensions'
-  | 'RoutePointExtension'
-  | 'rpt';
-
-interface XmlElement extends Partial<Record<ElementName, XmlElement[]>> {
-  '#text'?: string;
-  '@lat'?: string;
-  '@lon'?: string;
-  '@continued'?: string;
-}
 
 /** What the batches of one file have contained so far. */
 export interface GpxContent {
@@ -44,23 +25,6 @@ export interface GpxContent {
   segmentCount: number;
 }
 
-const xmlParser = new XMLParser({
-  ignoreAttributes: false,
-  attributeNamePrefix: '@',
-  removeNSPrefix: true,
-  // Text stays text: the name 007 is not the number 7, and spaces beside CDATA are kept.
-  tagValueProcessor: () => undefined,
-  attributeValueProcessor: () => undefined,
-  trimValues: false,
-  // Every element has the shape of XmlElement, whether it is empty, single or repeated.
-  alwaysCreateTextNode: true,
-  isArray: (_name, _path, _isLeaf, isAttribute) => !isAttribute,
-  // The default decoder leaves numeric entities as they are.
-  entityDecoder: new EntityDecoder({ numericAllowed: true }),
-  // Skips building a path string for each callback.
-  jPath: false,
-});
-
 export function createGpxContent(): GpxContent {
   return { metadataName: '', rootName: '', tracks: [], routes: [], waypoints: [], segmentCount: 0 };
 }
@@ -68,19 +32,11 @@ export function createGpxContent(): GpxContent {
 /** Parses one batch of `createBatchSplitter` and appends it to `content`. */
 export function readBatch(batch: string, content: GpxContent): void {
   const gpx = parseRootElement(batch);
-  content.metadataName ||= readName(gpx.metadata?.[0]);
+  content.metadataName ||= readName(findChild(gpx, 'metadata'));
   content.rootName ||= readName(gpx);
-  gpx.wpt?.forEach((element) => readWaypoint(element, content));
-  gpx.trk?.forEach((element) => readTrack(element, content));
-  gpx.rte?.forEach((element) => readRoute(element, content));
-}
-
-function parseRootElement(batch: string): XmlElement {
-  try {
-    return (xmlParser.parse(batch) as { gpx: [XmlElement] }).gpx[0];
-  } catch (error) {
-    throw new MalformedXmlError('fast-xml-parser rejected a batch', { cause: error });
-  }
+  findChildren(gpx, 'wpt').forEach((element) => readWaypoint(element, content));
+  findChildren(gpx, 'trk').forEach((element) => readTrack(element, content));
+  findChildren(gpx, 'rte').forEach((element) => readRoute(element, content));
 }
 
 function readWaypoint(element: XmlElement, content: GpxContent): void {
@@ -96,27 +52,27 @@ function readWaypoint(element: XmlElement, content: GpxContent): void {
 
 function readTrack(element: XmlElement, content: GpxContent): void {
   const track = startOrContinueTrack(element, content.tracks);
-  for (const segment of element.trkseg ?? []) {
-    if (!segment['@continued']) {
+  for (const segment of findChildren(element, 'trkseg')) {
+    if (!segment.attributes?.continued) {
       track.segmentStartIndices.push(track.lat.length);
       content.segmentCount += 1;
     }
-    segment.trkpt?.forEach((point) => readPoint(point, track));
+    findChildren(segment, 'trkpt').forEach((point) => readPoint(point, track));
   }
 }
 
 function readRoute(element: XmlElement, content: GpxContent): void {
   const track = startOrContinueTrack(element, content.routes);
-  for (const routePoint of element.rtept ?? []) {
-    if (!routePoint['@continued']) readPoint(routePoint, track);
+  for (const routePoint of findChildren(element, 'rtept')) {
+    if (!routePoint.attributes?.continued) readPoint(routePoint, track);
     // Garmin stores the line between two route points in an extension of the first.
-    const shapePoints = routePoint.extensions?.[0].RoutePointExtension?.[0].rpt;
-    shapePoints?.forEach((point) => readPoint(point, track));
+    const extension = findChild(findChild(routePoint, 'extensions'), 'RoutePointExtension');
+    findChildren(extension, 'rpt').forEach((point) => readPoint(point, track));
   }
 }
 
 function startOrContinueTrack(element: XmlElement, tracks: GpxTrack[]): GpxTrack {
-  if (!element['@continued'] || tracks.length === 0) {
+  if (!element.attributes?.continued || tracks.length === 0) {
     tracks.push({
       lat: [],
       lon: [],
@@ -142,18 +98,18 @@ function readPoint(element: XmlElement, track: GpxTrack): void {
   track.ele.push(readElevation(element));
 }
 
-function readName(element: XmlElement | undefined): string {
-  return normalizeRouteName(element?.name?.[0]['#text'] ?? '');
+function readName(element: XmlElement): string {
+  return normalizeRouteName(getChildText(element, 'name'));
 }
 
 function readPosition(element: XmlElement): LatLon | null {
-  const lat = parseNumberInRange(element['@lat'], -90, 90);
-  const lon = parseNumberInRange(element['@lon'], -180, 180);
+  const lat = parseNumberInRange(element.attributes?.lat, -90, 90);
+  const lon = parseNumberInRange(element.attributes?.lon, -180, 180);
   return Number.isNaN(lat) || Number.isNaN(lon) ? null : { lat, lon };
 }
 
 function readElevation(element: XmlElement): number {
-  return parseNumberInRange(element.ele?.[0]['#text'], MIN_ELEVATION_M, MAX_ELEVATION_M);
+  return parseNumberInRange(getChildText(element, 'ele'), MIN_ELEVATION_M, MAX_ELEVATION_M);
 }
 
 /** Returns NaN when `text` is missing, blank, non-numeric or out of range. */
