@@ -51,7 +51,7 @@ export function StatusChips({
         <StatusChip icon="check-circle" label="On route" tone="success" />
       )}
       {hasSignalChip && <StatusChip {...describeSignal(session, units)} />}
-      {hasActiveChip && <StatusChip icon="bell-ring-outline" label="Background alerts" />}
+      {hasActiveChip && <StatusChip icon="bell-ring-outline" label="Background on" />}
       {hasWarning && (
         <Touchable
           aria-label={WARNING_LABEL}
