@@ -2,7 +2,7 @@ import type { DocumentSource, ExternalDocument } from '@services/documentSource'
 
 import { toAsync } from './toAsync';
 
-export interface FakeDocument extends ExternalDocument {
+interface FakeDocument extends ExternalDocument {
   readCount: number;
   isReleased: boolean;
 }

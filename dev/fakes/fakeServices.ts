@@ -7,7 +7,7 @@ import { createFakeDocumentSource, type FakeDocumentSource } from './fakeDocumen
 import { createFakeFileStore, type FakeFileStore } from './fakeFileStore';
 import { createFakeKeyValueStore } from './fakeKeyValueStore';
 import { createFakeLocationSource, type FakeLocationSource } from './fakeLocationSource';
-import { createFakeMapView } from './fakeMapView';
+import { createFakeMapView, type FakeMapView } from './fakeMapView';
 import { createFakeNotifier, type FakeNotifier } from './fakeNotifier';
 import {
   createFakeAppLifecycle,
@@ -31,7 +31,7 @@ export interface FakeServices extends Services {
   fileStore: FakeFileStore;
   locationSource: FakeLocationSource;
   logger: FakeLogger;
-  MapView: ReturnType<typeof createFakeMapView>;
+  MapView: FakeMapView;
   networkMonitor: FakeNetworkMonitor;
   notifier: FakeNotifier;
   systemActions: FakeSystemActions;
