@@ -33,7 +33,7 @@ test('a locked phone gets a notification that can mute the alert', async ({
   simulator,
 }) => {
   await pressButton(app, 'Turn on');
-  await expectText(app, /^Background on$/);
+  await expectText(app, /^Background alerts$/);
   await simulator.setPhone({ isLocked: true });
 
   await simulator.leaveRoute(85);

@@ -39,7 +39,7 @@ test('acceptance check 11: deleting a route with its tiles removes both and free
 test('deleting a route without its tiles keeps the map under the name of the route', async () => {
   await openDeleteDialog();
 
-  await pressControl('Also delete its offline map', 'switch');
+  await pressControl('Also delete its map', 'switch');
   await pressControl('Delete route');
   await pressControl('Offline Maps');
 

@@ -36,7 +36,7 @@ test('Icon and splash screen', async ({ page, app, captureScreen }) => {
 test('Unknown link', async ({ app, simulator, captureScreen }) => {
   await simulator.openPath('/no-such-screen');
 
-  await expect(app.getByRole('button', { name: 'Back to routes' })).toBeVisible();
+  await expect(app.getByRole('button', { name: 'Go to Routes' })).toBeVisible();
   await captureScreen('app-unknown-link');
 });
 
@@ -49,7 +49,7 @@ test.describe(() => {
     await expect(app.getByText('Something went wrong')).toBeVisible();
     await captureScreen('app-unexpected-error');
 
-    await app.getByRole('button', { name: 'Back to routes' }).click();
+    await app.getByRole('button', { name: 'Go to Routes' }).click();
     await expect(app.getByRole('heading', { name: 'Routes' })).toBeVisible();
   });
 });

@@ -96,6 +96,8 @@ export const test = appTest.extend<{ captureScreen: CaptureScreen }>({
       await page.emulateMedia({ colorScheme: 'dark' });
       await writeScreenshot(`${name}-dark`);
       await page.emulateMedia({ colorScheme: 'light' });
+      // react-native-web can miss the change if the app renders before the event arrives.
+      await sleep(ANIMATION_MS);
       if (tags.includes('@main')) await writeMainVariants(name);
     });
   },

@@ -123,7 +123,7 @@ test('Offline Maps with stopped downloads', async ({
   await expectText(app, 'Download failed');
   await pressButton(app, 'Close');
   await pressButton(app, 'Delete');
-  await app.getByRole('switch', { name: 'Also delete its offline map' }).click();
+  await app.getByRole('switch', { name: 'Also delete its map' }).click();
   await pressButton(app, 'Delete route');
   await expectText(app, 'No routes yet');
 

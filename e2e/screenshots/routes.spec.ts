@@ -34,7 +34,7 @@ test(
 
     await app.getByRole('button', { name: `Options for ${LOOP_SAMPLE.title}` }).click();
     await app.getByRole('menuitem', { name: 'Delete' }).click();
-    await expect(app.getByText('Also delete its offline map')).toBeVisible();
+    await expect(app.getByText('Also delete its map')).toBeVisible();
     await captureScreen('routes-delete-with-map');
   },
 );

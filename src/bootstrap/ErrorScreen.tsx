@@ -26,7 +26,7 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
           title="Something went wrong"
           description="Your routes and maps are safe. If you were following a route, alerts have stopped: start following again."
         >
-          <PillButton label="Back to routes" onPress={() => void openRoutes()} />
+          <PillButton label="Go to Routes" onPress={() => void openRoutes()} />
         </MessageState>
       </Screen>
     </AppShell>

@@ -10,7 +10,7 @@ afterEach(() => jest.restoreAllMocks());
 test('returns to Routes from an unknown link', async () => {
   await renderApp({ initialUrl: '/unknown/link' });
 
-  await pressControl('Back to routes');
+  await pressControl('Go to Routes');
 
   expect(screen.getByText('No routes yet')).toBeOnTheScreen();
 });
@@ -26,7 +26,7 @@ test('returns to Routes after a rendering error', async () => {
   });
   await pressControl('Settings');
 
-  await pressControl('Back to routes');
+  await pressControl('Go to Routes');
 
   expect(screen.getByText('No routes yet')).toBeOnTheScreen();
 });

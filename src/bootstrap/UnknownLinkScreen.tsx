@@ -14,7 +14,7 @@ export function UnknownLinkScreen(): ReactNode {
         title="This link leads nowhere"
         description="Handrail opens GPX files. If someone sent you a route, save the file to your phone and import it."
       >
-        <PillButton label="Back to routes" onPress={() => router.dismissTo('/')} />
+        <PillButton label="Go to Routes" onPress={() => router.dismissTo('/')} />
       </MessageState>
     </Screen>
   );

@@ -14,7 +14,7 @@ const MAX_LOOP_WRAP_M = 500;
 const REVERSE_OFFER_SHOW_M = 150;
 const REVERSE_OFFER_HIDE_M = 100;
 
-const ARRIVAL_DISTANCE_M = 30;
+export const ARRIVAL_DISTANCE_M = 30;
 /** Keeps a session that starts beside the end, as on a loop, from arriving at once. */
 const ARRIVAL_MIN_ADVANCE_M = 100;
 const ARRIVAL_EXIT_DISTANCE_M = 100;

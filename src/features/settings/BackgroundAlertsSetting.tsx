@@ -17,7 +17,7 @@ export function BackgroundAlertsSetting(): ReactNode {
     <>
       <SwitchRow
         title="Background alerts"
-        description="Also warns with the screen off, by notification"
+        description="Notifies you with the screen off"
         isOn={backgroundAlerts}
         onChange={(isOn) =>
           void (isOn ? enableBackgroundAlerts() : updateSettings({ backgroundAlerts: false }))

@@ -10,7 +10,7 @@ import { createPointFeature, serializeFeatures } from '../geometry/geoJson';
 const DIGIT_ADVANCE_PX = 21;
 
 /** Badges of a route with more waypoints than this would hide its line when zoomed out. */
-const MAX_SPARSE_WAYPOINT_COUNT = 20;
+const MAX_SPARSE_WAYPOINT_COUNT = 10;
 
 /** From this zoom on, the hiker is looking for single waypoints rather than at the route. */
 const DETAIL_ZOOM = 12;

@@ -10,10 +10,16 @@ export interface StatusChipProps {
   label: string;
   icon: IconName;
   tone?: Tone;
+  numberOfLines?: number;
 }
 
 /** A small, non-interactive state indicator. The neutral tone is outlined; the others are filled. */
-export function StatusChip({ label, icon, tone = 'neutral' }: StatusChipProps): ReactNode {
+export function StatusChip({
+  label,
+  icon,
+  tone = 'neutral',
+  numberOfLines,
+}: StatusChipProps): ReactNode {
   const colors = useColors();
   const { container, content } = TONE_COLORS[tone];
   const surfaceStyle =
@@ -23,7 +29,12 @@ export function StatusChip({ label, icon, tone = 'neutral' }: StatusChipProps): 
   return (
     <View style={[styles.chip, surfaceStyle]}>
       <Icon name={icon} size={16} color={content} />
-      <AppText variant="captionBold" color={content} style={styles.label}>
+      <AppText
+        variant="captionBold"
+        color={content}
+        numberOfLines={numberOfLines}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

@@ -33,7 +33,7 @@ export function DeleteRouteDialog({
       {mapSizeBytes !== null && (
         <Card>
           <SwitchRow
-            title="Also delete its offline map"
+            title="Also delete its map"
             description={joinMeasurement(formatByteSize(mapSizeBytes))}
             isOn={shouldDeleteMap}
             onChange={setShouldDeleteMap}

@@ -24,6 +24,13 @@ test('describes the finish after the last climb', () => {
   });
 });
 
+test('describes the whole route at its end', () => {
+  expect(summarizeAhead(model, model.distanceM, 'metric')).toEqual({
+    title: 'At the finish',
+    caption: '10.0 km from the start',
+  });
+});
+
 test('describes the next waypoint on a route without elevation', () => {
   const gpxText = createGpx(
     [

@@ -1,3 +1,4 @@
+import { ARRIVAL_DISTANCE_M } from '@core/follow/progress';
 import { formatDistance, formatProximity, joinMeasurement } from '@core/format/measurements';
 import { formatGrade } from '@core/format/numbers';
 import { formatGain, formatWalkingTime, formatWaypointName } from '@core/format/routeTexts';
@@ -30,6 +31,11 @@ export function summarizeAhead(
   distanceAlongM: number,
   units: Units,
 ): SummaryTexts {
+  if (model.distanceM - distanceAlongM <= ARRIVAL_DISTANCE_M) {
+    const routeLength = joinMeasurement(formatDistance(model.distanceM, units));
+    return { title: 'At the finish', caption: `${routeLength} from the start` };
+  }
+
   const climb = findClimbAhead(model, distanceAlongM);
   if (climb) return describeClimb(climb, model.climbs.length, units);
 

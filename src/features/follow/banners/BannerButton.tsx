@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { PillButton, type PillButtonProps } from '@ui/components/PillButton';
 import { SPACING } from '@ui/tokens';
 
-import { useIsNarrowWindow } from './useIsNarrowWindow';
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
 /** Shares a banner's row with its siblings in proportion to the length of its label. */
 export function BannerButton(

@@ -130,7 +130,7 @@ describe('background alerts', () => {
 
     await pressControl('Turn on');
 
-    expect(screen.getByText('Background on')).toBeOnTheScreen();
+    expect(screen.getByText('Background alerts')).toBeOnTheScreen();
     expect(screen.queryByText('No alerts with screen off')).toBeNull();
   });
 

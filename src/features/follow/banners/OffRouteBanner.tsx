@@ -12,7 +12,7 @@ import { RADIUS } from '@ui/tokens';
 
 import { BannerSurface } from './BannerSurface';
 import { MuteControls } from './MuteControls';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
 interface OffRouteBannerProps {
   session: FollowSession;

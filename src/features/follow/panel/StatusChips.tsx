@@ -7,9 +7,10 @@ import type { Units } from '@core/settings/settings';
 import { useFollowStore, useSettings } from '@state/storeHooks';
 import { StatusChip, type StatusChipProps } from '@ui/components/StatusChip';
 import { Touchable } from '@ui/components/Touchable';
-import { RADIUS } from '@ui/tokens';
+import { RADIUS, SPACING } from '@ui/tokens';
 
 import { BANNER_MESSAGES } from '../banners/bannerMessages';
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
 const WARNING_LABEL = BANNER_MESSAGES.backgroundOffer.title;
 
@@ -40,10 +41,12 @@ export function StatusChips({
 }: StatusChipsProps): ReactNode {
   const { units, sound, vibration } = useSettings();
   const status = useFollowStore((state) => state.backgroundAlertStatus);
+  const isNarrowWindow = useIsNarrowWindow();
+  const isSilent = !sound && !vibration;
   const hasWarning = status !== 'active' && status !== 'starting' && !isOfferVisible;
-  // A neutral chip is omitted beside a warning, so that the chips fit on one line.
-  const hasSignalChip = session.signal !== 'good' || !hasWarning;
-  const hasActiveChip = status === 'active' && session.signal !== 'weak';
+  // Neutral chips are omitted or truncated, because a second line would move the panel and the map.
+  const hasSignalChip = session.signal !== 'good' || (!hasWarning && !isNarrowWindow);
+  const hasActiveChip = status === 'active' && session.signal !== 'weak' && !isSilent;
 
   return (
     <View style={styles.chips}>
@@ -51,7 +54,11 @@ export function StatusChips({
         <StatusChip icon="check-circle" label="On route" tone="success" />
       )}
       {hasSignalChip && <StatusChip {...describeSignal(session, units)} />}
-      {hasActiveChip && <StatusChip icon="bell-ring-outline" label="Background on" />}
+      {hasActiveChip && (
+        <View style={styles.remainingWidth}>
+          <StatusChip icon="bell-ring-outline" label="Background alerts" numberOfLines={1} />
+        </View>
+      )}
       {hasWarning && (
         <Touchable
           aria-label={WARNING_LABEL}
@@ -61,15 +68,20 @@ export function StatusChips({
           <StatusChip icon="bell-off-outline" label={WARNING_LABEL} tone="warning" />
         </Touchable>
       )}
-      {!sound && !vibration && (
-        <StatusChip icon="volume-off" label="Alerts are silent" tone="warning" />
-      )}
+      {isSilent && <StatusChip icon="volume-off" label="Alerts are silent" tone="warning" />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingVertical: TARGET_INSET },
+  chips: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.xs,
+    paddingVertical: TARGET_INSET,
+  },
+  remainingWidth: { flex: 1, alignItems: 'flex-start' },
   warningTarget: {
     maxWidth: '100%',
     marginVertical: -TARGET_INSET,

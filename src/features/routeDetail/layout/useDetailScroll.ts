@@ -11,8 +11,8 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { RouteItem } from '../routeItems';
 
-/** On a typical phone, this leaves room for an overview with a two-line name. */
-const MAP_HEIGHT_RATIO = 0.365;
+/** On a typical phone, this leaves room for the name, the figures and the chart. */
+const MAP_HEIGHT_RATIO = 0.395;
 
 type LayoutHandler = (event: LayoutChangeEvent) => void;
 

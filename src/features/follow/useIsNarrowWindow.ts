@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
-/** Below this width in dp, the regular text of a banner would wrap and cover more of the map. */
-const MIN_REGULAR_WIDTH = 360;
+/** Below this width in dp, the text of a banner and a row of three chips would wrap. */
+const MIN_REGULAR_WIDTH = 380;
 
 export function useIsNarrowWindow(): boolean {
   const { width, fontScale } = useWindowDimensions();
