@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { compilerOptions } = require('./tsconfig.json');
 
 /** Name prefixes of the packages that ship untranspiled or as ES modules only. */
@@ -47,7 +49,10 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // The first screen test of a run also compiles the whole app.
+  testTimeout: 180_000,
+  // A container can report the cores of its host.
+  maxWorkers: Math.min(4, availableParallelism()),
   projects: [
     {
       ...sharedOptions,

@@ -4,7 +4,7 @@ import { DEFAULT_SETTINGS, type Settings } from '@core/settings/settings';
 import { createSettingsRepository } from '@data/settingsRepository';
 import type { Services } from '@services/services';
 
-export interface SettingsState {
+interface SettingsState {
   settings: Settings;
   /** Why `settings` differs from the stored record, or null when it does not. */
   storageError: 'unreadable' | 'writeFailed' | null;

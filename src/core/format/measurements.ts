@@ -1,5 +1,5 @@
-import type { Units } from '../settings/settings';
 import { formatNumber } from './numbers';
+import type { Units } from '../settings/settings';
 
 /** A formatted quantity in two parts, so that the value can be drawn larger than its unit. */
 export interface Measurement {

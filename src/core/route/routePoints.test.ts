@@ -1,7 +1,7 @@
 import { createPoints, createPosition } from '@dev/testing/builders/points';
 
-import { computeDistanceM } from '../geo/sphere';
 import { getPosition, interpolatePosition } from './routePoints';
+import { computeDistanceM } from '../geo/sphere';
 
 test('interpolates within a segment', () => {
   const points = createPoints([

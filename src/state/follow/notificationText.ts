@@ -1,5 +1,5 @@
-import { formatCompassDirection } from '@core/format/compassDirection';
 import type { FollowSession } from '@core/follow/session';
+import { formatCompassDirection } from '@core/format/compassDirection';
 import { formatProximity, joinMeasurement } from '@core/format/measurements';
 import type { Units } from '@core/settings/settings';
 import type { NotificationContent } from '@services/notifier';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { OverflowMenu } from '../components/OverflowMenu';
 import { DeleteRouteDialog } from './DeleteRouteDialog';
 import { RenameRouteDialog } from './RenameRouteDialog';
+import { OverflowMenu } from '../components/OverflowMenu';
 
 export type RouteDialogName = 'menu' | 'rename' | 'delete';
 

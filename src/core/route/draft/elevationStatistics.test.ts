@@ -1,7 +1,7 @@
 import { createPoints } from '@dev/testing/builders/points';
 
-import { runTaskSync } from '../../task';
 import { computeElevationStatistics } from './elevationStatistics';
+import { runTaskSync } from '../../task';
 
 function computeStatistics(elevationsM: (number | undefined)[], spacingM = 20) {
   const points = createPoints(elevationsM.map((eleM, index) => [0, index * spacingM, eleM]));

@@ -1,5 +1,5 @@
-import { forEachRange, type Task } from '../../task';
 import { computeSmoothedElevationM, extractElevationSamples } from './elevationSmoothing';
+import { forEachRange, type Task } from '../../task';
 import type { Route, RoutePoints } from '../types';
 
 /** A running change counts only once it exceeds this, which filters out sensor noise. */

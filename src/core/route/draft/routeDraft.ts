@@ -1,5 +1,3 @@
-import type { GpxFile } from '../../gpx/types';
-import type { Task } from '../../task';
 import { computeBoundingBox } from './boundingBox';
 import { computeElevationStatistics } from './elevationStatistics';
 import { joinTracks, type RouteLine } from './joinTracks';
@@ -7,6 +5,8 @@ import { normalizeRouteName } from '../routeName';
 import { getTotalDistanceM } from '../routePoints';
 import { simplifyRoute } from './simplifyRoute';
 import { createThumbnail } from './thumbnail';
+import type { GpxFile } from '../../gpx/types';
+import type { Task } from '../../task';
 import type { Route, RouteGeometry } from '../types';
 
 const FALLBACK_ROUTE_NAME = 'Imported route';

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { createPoints, type Offset } from '@dev/testing/builders/points';
 
-import { clamp } from '../../math';
 import { simplifyPolyline } from './simplifyPolyline';
+import { clamp } from '../../math';
 
 const TOLERANCE_M = 2;
 

@@ -1,5 +1,5 @@
-import { forEachRange, type Task } from '../../task';
 import type { RouteLine } from './joinTracks';
+import { forEachRange, type Task } from '../../task';
 import { allocateRoutePoints } from '../routePoints';
 import { simplifyPolyline } from './simplifyPolyline';
 import type { RoutePoints } from '../types';

@@ -1,8 +1,8 @@
+import type { RouteLine } from './joinTracks';
 import { computeLonScale, wrapAngleDeg } from '../../geo/angles';
 import { METERS_PER_DEGREE } from '../../geo/sphere';
 import type { BoundingBox } from '../../geo/types';
 import { findFloorIndex } from '../../math';
-import type { RouteLine } from './joinTracks';
 import { getTotalDistanceM } from '../routePoints';
 import { simplifyPolyline } from './simplifyPolyline';
 import type { RoutePoints, ThumbnailPoint } from '../types';
