@@ -1,4 +1,4 @@
-import { type RefObject, useCallback, useRef } from 'react';
+import { type RefObject, useCallback, useRef, useState } from 'react';
 import { type FlatList, type LayoutChangeEvent } from 'react-native';
 import {
   type ScrollHandlerProcessed,
@@ -9,10 +9,13 @@ import {
 } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { clamp } from '@core/math';
+
 import type { RouteItem } from '../routeItems';
 
-/** On a typical phone, this leaves room for the name, the figures and the chart. */
-const MAP_HEIGHT_RATIO = 0.395;
+/** Within these shares of the screen's height, the map leaves room for the whole overview. */
+const MIN_MAP_HEIGHT_RATIO = 0.35;
+const MAX_MAP_HEIGHT_RATIO = 0.395;
 
 type LayoutHandler = (event: LayoutChangeEvent) => void;
 
@@ -31,7 +34,15 @@ interface DetailScroll {
 
 /** While `hasSelection`, the overview is kept in view when its height changes. */
 export function useDetailScroll(hasSelection: boolean): DetailScroll {
-  const mapHeight = Math.round(useSafeAreaFrame().height * MAP_HEIGHT_RATIO);
+  const screenHeight = useSafeAreaFrame().height;
+  const [availableHeight, setAvailableHeight] = useState(screenHeight);
+  const mapHeight = Math.round(
+    clamp(
+      availableHeight,
+      screenHeight * MIN_MAP_HEIGHT_RATIO,
+      screenHeight * MAX_MAP_HEIGHT_RATIO,
+    ),
+  );
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlatList<RouteItem>>(null);
   const listHeightRef = useRef(0);
@@ -44,6 +55,11 @@ export function useDetailScroll(hasSelection: boolean): DetailScroll {
     listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced });
   }, [isMotionReduced, mapHeight]);
 
+  function updateAvailableHeight(): void {
+    if (listHeightRef.current === 0) return;
+    setAvailableHeight(listHeightRef.current - overviewHeightRef.current);
+  }
+
   return {
     mapHeight,
     scrollOffset,
@@ -51,12 +67,14 @@ export function useDetailScroll(hasSelection: boolean): DetailScroll {
       ref: listRef,
       onLayout(event) {
         listHeightRef.current = event.nativeEvent.layout.height;
+        updateAvailableHeight();
       },
       onScroll: handleScroll,
     },
     handleOverviewLayout(event) {
       overviewHeightRef.current = event.nativeEvent.layout.height;
       if (hasSelection) scrollToOverview();
+      else updateAvailableHeight();
     },
     scrollToOverview,
   };
