@@ -54,7 +54,8 @@ function createAppDriver(page: Page) {
   }
 
   async function saveRoute() {
-    await pressButton(app, 'Save route');
+    // The delay keeps two saves in a row from counting as a double tap.
+    await getButton(app, 'Save route').click({ delay: 400 });
     await startButton.waitFor();
     return page.evaluate(() => window.simulator.appStores.routeStore.getState().routes[0].id);
   }

@@ -8,6 +8,7 @@ import type { TextVariant } from '../typography';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { useSingleTap } from './useSingleTap';
 
 const VARIANT_COLORS = {
   primary: { fill: 'primary', border: 'primary', content: 'onPrimary' },
@@ -43,6 +44,7 @@ export function PillButton({
   style,
 }: PillButtonProps): ReactNode {
   const colors = useColors();
+  const tapHandlers = useSingleTap(onPress);
   const { fill, border, content } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -50,7 +52,7 @@ export function PillButton({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       contentColor={content}
-      onPress={() => onPress()}
+      {...tapHandlers}
       style={[
         styles.button,
         { backgroundColor: colors[fill], borderColor: colors[border] },
