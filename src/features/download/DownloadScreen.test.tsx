@@ -90,6 +90,27 @@ test('shows the progress and the time left', async () => {
   expect(screen.getByText('Under a minute left')).toBeVisible();
 });
 
+test('explains the wait while no tile arrives', async () => {
+  const { fakes } = await startDownload();
+
+  delayTileResponses(fakes, 12_000);
+  await advanceTime(1000);
+  await advanceTime(9000);
+
+  expect(screen.getByText('Waiting for the map server…')).toBeVisible();
+});
+
+test('shows the time left again when a slow tile arrives', async () => {
+  const { fakes } = await startDownload();
+  delayTileResponses(fakes, 12_000);
+  await advanceTime(1000);
+  await advanceTime(9000);
+
+  await advanceTime(3000);
+
+  expect(screen.getByText(/ left$/)).toBeVisible();
+});
+
 test('reaches Map ready after Pause and Resume', async () => {
   await startDownload();
 

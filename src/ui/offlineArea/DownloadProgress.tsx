@@ -9,6 +9,7 @@ import { AppText } from '../components/AppText';
 import { ProgressBar } from '../components/ProgressBar';
 import { SPACING } from '../tokens';
 import { formatTimeLeft } from './areaMessages';
+import { useIsStalled } from './useIsStalled';
 
 interface DownloadProgressProps {
   area: OfflineArea;
@@ -19,6 +20,9 @@ interface DownloadProgressProps {
 export function DownloadProgress({ area, timeLeftMs }: DownloadProgressProps): ReactNode {
   const finishedCount = countFinishedTiles(area);
   const fraction = finishedCount / area.tileTotal;
+  const isStalled = useIsStalled(area);
+  const progressText =
+    timeLeftMs === null ? `${Math.floor(fraction * 100)}%` : formatTimeLeft(timeLeftMs);
   return (
     <View style={styles.progress}>
       <ProgressBar label={`Map download for ${area.routeName}`} fraction={fraction} />
@@ -27,7 +31,7 @@ export function DownloadProgress({ area, timeLeftMs }: DownloadProgressProps): R
           {`${formatCount(finishedCount)} of ${formatCount(area.tileTotal, 'tile')}`}
         </AppText>
         <AppText variant="caption" color="onSurfaceVariant">
-          {timeLeftMs === null ? `${Math.floor(fraction * 100)}%` : formatTimeLeft(timeLeftMs)}
+          {isStalled ? 'Waiting for the map server…' : progressText}
         </AppText>
       </View>
     </View>
