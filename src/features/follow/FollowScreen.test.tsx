@@ -50,6 +50,15 @@ describe('panel', () => {
     expect(screen.getByText('Time left')).toBeOnTheScreen();
   });
 
+  test('gives the room of the elevation strip to its details under a banner', async () => {
+    await openFollowScreen({ settings: { shouldOfferBackgroundAlerts: true } });
+    expect(screen.getByLabelText('Progress along the route')).toBeVisible();
+
+    await pressControl('Show what lies ahead');
+
+    expect(screen.queryByLabelText('Progress along the route')).toBeNull();
+  });
+
   test('unmounts its details once collapsed', async () => {
     await openFollowScreen();
     await pressControl('Show what lies ahead');

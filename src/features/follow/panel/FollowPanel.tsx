@@ -58,7 +58,8 @@ export function FollowPanel({
   const { isExpanded, areDetailsVisible, expansion, dragGesture, toggleExpansion } =
     usePanelExpansion(detailsHeight);
   const detailsStyle = useAnimatedStyle(() => ({ height: expansion.get() * detailsHeight }));
-  const isStripHidden = useIsShortWindow() && (bannerKind !== null || isExpanded);
+  const hasBanner = bannerKind !== null;
+  const isStripHidden = useIsShortWindow() ? hasBanner || isExpanded : hasBanner && isExpanded;
   const progressM = getProgressM(session);
 
   return (
