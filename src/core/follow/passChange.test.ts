@@ -23,6 +23,14 @@ test('progress moves to another pass once the hiker follows it', () => {
   expect(driver.session.distanceAlongM).toBeCloseTo(3690, 0);
 });
 
+test('progress moves to a distant pass as soon as the hiker reaches it', () => {
+  const driver = createSessionDriver({ path: '0,0 0,2000 600,2000 600,0' });
+
+  driver.walkPath('0,0 0,500 600,500');
+
+  expect(driver.session.distanceAlongM).toBeCloseTo(4100, -1);
+});
+
 test('progress moves to another pass at the first fix after an outage', () => {
   const driver = createSessionDriver({ path: HAIRPIN_PATH });
   driver.walkPath('0,0 0,500');

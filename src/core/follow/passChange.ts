@@ -16,6 +16,9 @@ const PASS_LENGTH_MARGIN_M = 150;
 /** Distance along another pass that distinguishes following it from crossing it. */
 const CONFIRMATION_DISTANCE_M = 60;
 
+/** Farther than this from the held point, the hiker has taken a shortcut rather than strayed. */
+const MAX_STRAY_DISTANCE_M = 500;
+
 /**
  * Returns the next `pendingPassStartM`, or null if progress can move to `matchedAlongM`.
  * A hiker who has strayed toward another pass must follow it before progress moves there.
@@ -27,6 +30,8 @@ export function findPendingPassStartM(
   matchedAlongM: number,
 ): number | null {
   if (isSamePass(route, distanceAlongM, matchedAlongM)) return null;
+  const strayDistanceM = computeChordLengthM(route.points, distanceAlongM, matchedAlongM);
+  if (strayDistanceM > MAX_STRAY_DISTANCE_M) return null;
   const startM =
     pendingPassStartM ?? findPassEntryM(route, distanceAlongM, position, matchedAlongM);
   if (startM === null) return null;
