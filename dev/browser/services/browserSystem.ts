@@ -8,11 +8,12 @@ import type { PhoneStore } from '../phoneStore';
 export function createBrowserAppLifecycle(phoneStore: PhoneStore): AppLifecycle {
   const appLifecycle = createFakeAppLifecycle();
   phoneStore.subscribe((phone, previous) => {
-    const hasAccessChanged =
+    const hasSystemSettingChanged =
+      phone.freeSpaceBytes !== previous.freeSpaceBytes ||
       phone.locationAccess !== previous.locationAccess ||
       phone.notificationAccess !== previous.notificationAccess;
-    // Without a prompt, access changes only during a visit to the system settings.
-    if (hasAccessChanged && !previous.systemDialog) appLifecycle.setForeground(false);
+    // Without a prompt, these change only during a visit to the system settings.
+    if (hasSystemSettingChanged && !previous.systemDialog) appLifecycle.setForeground(false);
     appLifecycle.setForeground(!phone.isLocked && !phone.isInSystemSettings);
   });
   return appLifecycle;
