@@ -7,6 +7,9 @@ import type { WaypointPass } from './waypoints';
 
 const REACH_PRECISION_M = 50;
 
+/** Beyond this offset, the distance along the route understates the walk to a waypoint. */
+const MAX_TRAILSIDE_OFFSET_M = 200;
+
 export interface SectionEstimate extends SectionTotals {
   walkingTimeMinutes: number;
 }
@@ -68,6 +71,18 @@ export function findClimbAhead(
     remainingLengthM: endM - startM,
     remainingGainM: getElevationM(profile, endM) - getElevationM(profile, startM),
   };
+}
+
+/** Returns the next pass of a waypoint that needs no detour, else null. */
+export function findTrailsideWaypointAhead(
+  model: RouteModel,
+  distanceAlongM: number,
+): WaypointAhead | null {
+  const pass = model.waypointPasses.find(
+    ({ passDistanceM, waypoint }) =>
+      passDistanceM > distanceAlongM && waypoint.offRouteM <= MAX_TRAILSIDE_OFFSET_M,
+  );
+  return pass ? { ...pass, ...estimateSection(model, distanceAlongM, pass.passDistanceM) } : null;
 }
 
 /** Returns up to `maxCount` passes, nearest first. A waypoint appears once for each pass. */

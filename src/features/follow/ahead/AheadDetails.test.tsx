@@ -43,7 +43,7 @@ describe.each([
   });
 
   test('lists the next waypoint with its time and distance', () => {
-    expect(screen.root).toHaveTextContent(`HutAbout 55 min · ${hut}`, { exact: false });
+    expect(screen.root).toHaveTextContent(`HutAbout 55 min, then ${hut}`, { exact: false });
   });
 });
 

@@ -7,7 +7,6 @@ import {
   formatWalkingTime,
   formatWaypointName,
   formatWaypointOffset,
-  joinDetails,
 } from '@core/format/routeTexts';
 import type { LatLon } from '@core/geo/types';
 import { listWaypointsAhead, type WaypointAhead } from '@core/route/ahead';
@@ -84,15 +83,14 @@ export function AheadDetails({
 
 function WaypointAheadRow({ pass, units }: { pass: WaypointAhead; units: Units }): ReactNode {
   const { waypoint, distanceM, walkingTimeMinutes } = pass;
+  const timeText = `About ${formatWalkingTime(walkingTimeMinutes)}`;
+  const offsetText = formatWaypointOffset(waypoint, units);
   return (
     <>
       <ListRow
         leading={<WaypointBadge number={waypoint.number} />}
         title={formatWaypointName(waypoint)}
-        description={joinDetails([
-          `About ${formatWalkingTime(walkingTimeMinutes)}`,
-          formatWaypointOffset(waypoint, units),
-        ])}
+        description={offsetText === null ? timeText : `${timeText}, then ${offsetText}`}
         value={formatDistanceAhead(distanceM, units)}
         style={styles.row}
       />

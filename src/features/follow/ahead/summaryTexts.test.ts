@@ -45,3 +45,20 @@ test('describes the next waypoint on a route without elevation', () => {
     caption: 'To Ford',
   });
 });
+
+test('skips a waypoint that needs a detour', () => {
+  const gpxText = createGpx(
+    [
+      [0, 0],
+      [0, 5000],
+    ],
+    {
+      waypoints: [
+        { name: 'Hut', offset: [250, 2000] },
+        { name: 'Spring', offset: [150, 3000] },
+      ],
+    },
+  );
+
+  expect(summarizeAhead(importModel(gpxText), 1000, 'metric').caption).toBe('To Spring');
+});

@@ -6,7 +6,7 @@ import {
   type ClimbAhead,
   estimateSection,
   findClimbAhead,
-  listWaypointsAhead,
+  findTrailsideWaypointAhead,
 } from '@core/route/ahead';
 import type { RouteModel } from '@core/route/routeModel';
 import type { Units } from '@core/settings/settings';
@@ -39,7 +39,7 @@ export function summarizeAhead(
   const climb = findClimbAhead(model, distanceAlongM);
   if (climb) return describeClimb(climb, model.climbs.length, units);
 
-  const nextPass = listWaypointsAhead(model, distanceAlongM, 1).at(0);
+  const nextPass = findTrailsideWaypointAhead(model, distanceAlongM);
   const { distanceM, walkingTimeMinutes } =
     nextPass ?? estimateSection(model, distanceAlongM, model.distanceM);
   return {
