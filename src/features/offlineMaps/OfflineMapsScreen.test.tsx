@@ -95,6 +95,14 @@ test('reports an unreadable area beside the readable one', async () => {
   expect(screen.getByText('Lake')).toBeVisible();
 });
 
+test('says that the total includes the recently viewed tiles', async () => {
+  await openWithAreas(({ disk }) =>
+    disk.files.set('tiles/9/0/0.png', { bytes: createPngBytes(1000), modifiedAtMs: 0 }),
+  );
+
+  expect(screen.getByText('used by 2 maps and viewed tiles')).toBeVisible();
+});
+
 test('Clear deletes only the tiles outside the areas', async () => {
   const { driver, ridge, lake } = await openWithAreas(({ disk }) =>
     disk.files.set('tiles/9/0/0.png', { bytes: createPngBytes(1000), modifiedAtMs: 0 }),

@@ -9,6 +9,7 @@ import { SPACING } from '@ui/tokens';
 
 export function StorageTotal(): ReactNode {
   const totalBytes = useOfflineMapStore((state) => state.storageUsage?.totalBytes);
+  const hasViewCache = useOfflineMapStore((state) => (state.storageUsage?.viewCacheBytes ?? 0) > 0);
   const areaCount = useOfflineMapStore(
     ({ areas, unreadableAreaIds }) => areas.length + unreadableAreaIds.length,
   );
@@ -18,7 +19,7 @@ export function StorageTotal(): ReactNode {
   );
   const size = joinMeasurement(formatByteSize(totalBytes ?? estimatedBytes));
   const total = totalBytes === undefined ? `About ${size}` : size;
-  const caption = `used by ${formatCount(areaCount, 'map')}`;
+  const caption = `used by ${formatCount(areaCount, 'map')}${hasViewCache ? ' and viewed tiles' : ''}`;
   return (
     <View accessible aria-label={`${total} ${caption}`} style={styles.total}>
       <AppText variant="display">{total}</AppText>
