@@ -148,6 +148,9 @@
     position: fixed;
     inset: auto 0 0;
     width: auto;
+
+    /* With an opaque sheet, Chromium's software compositor blanks the opposite edge of the map. */
+    opacity: 0.995;
   }
 
   .panel-handle {
