@@ -20,7 +20,9 @@ function createContainer(elementId: string): HTMLElement {
 
 function addFont(family: string, weight: string, assetModule: string | number): void {
   const { uri } = Asset.fromModule(assetModule);
-  hostDocument.fonts.add(new FontFace(family, `url("${uri}")`, { weight }));
+  // A face from the iframe's constructor does not repaint the host page when it has loaded.
+  const { FontFace: HostFontFace } = window.parent.window;
+  hostDocument.fonts.add(new HostFontFace(family, `url("${uri}")`, { weight }));
 }
 
 export function prepareHostPage(): HostContainers {
