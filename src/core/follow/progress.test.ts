@@ -90,6 +90,22 @@ describe('arrival', () => {
     expect(driver.alerts).toEqual([]);
   });
 
+  test('does not happen on a return to the start from 400 m along an out-and-back', () => {
+    const driver = createSessionDriver({ path: '0,0 0,3000 0,0' });
+
+    driver.walkPath('0,0 0,400 0,0');
+
+    expect(driver.alerts).toEqual([]);
+  });
+
+  test('happens at the end of an out-and-back that was started a second time', () => {
+    const driver = createSessionDriver({ path: '0,0 0,3000 0,0' });
+
+    driver.walkPath('0,0 0,400 0,0 0,3000 0,0');
+
+    expect(driver.alerts).toEqual(['arrival']);
+  });
+
   test('does not happen where the route passes its own end', () => {
     const driver = createSessionDriver({ path: '0,-500 0,500 500,500 500,0 0,0' });
 

@@ -8,8 +8,8 @@ import { computeChordLengthM, getTotalDistanceM, interpolatePosition } from '../
 /** A larger change of `distanceAlongM` in one fix is a jump: a shortcut, an outage or another pass. */
 const MAX_CONTINUOUS_ADVANCE_M = 60;
 
-/** A jump from the first leg of a loop to its last is a step backward if they are this close. */
-const MAX_LOOP_WRAP_M = 500;
+/** Length of the first and of the last leg of a loop, up to a quarter of the loop each. */
+const MAX_LOOP_LEG_M = 1000;
 
 const REVERSE_OFFER_SHOW_M = 150;
 const REVERSE_OFFER_HIDE_M = 100;
@@ -81,17 +81,23 @@ export function reverseProgress(session: FollowSession, { points }: FollowedRout
   };
 }
 
-/** A jump counts only for its straight-line distance, since the route in between was not walked. */
-function measureJumpM(
-  { points, isLoop }: FollowedRoute,
-  startAlongM: number,
-  endAlongM: number,
-): number {
-  const deltaM = endAlongM - startAlongM;
-  const wrappedDeltaM = getTotalDistanceM(points) - Math.abs(deltaM);
-  const isAcrossStart = isLoop && wrappedDeltaM <= MAX_LOOP_WRAP_M;
-  const direction = isAcrossStart ? -Math.sign(deltaM) : Math.sign(deltaM);
-  return direction * computeChordLengthM(points, startAlongM, endAlongM);
+/**
+ * A jump counts only for its straight-line distance, since the route in between was not walked.
+ * Near the start of a loop it counts along the route, so that an early return there nets 0 m.
+ */
+function measureJumpM(route: FollowedRoute, startAlongM: number, endAlongM: number): number {
+  const startOffsetM = findLoopOffsetM(route, startAlongM);
+  const endOffsetM = findLoopOffsetM(route, endAlongM);
+  if (startOffsetM !== null && endOffsetM !== null) return endOffsetM - startOffsetM;
+  const chordLengthM = computeChordLengthM(route.points, startAlongM, endAlongM);
+  return Math.sign(endAlongM - startAlongM) * chordLengthM;
+}
+
+/** Returns the distance from a loop's start: positive on its first leg, negative on its last. */
+function findLoopOffsetM({ points, isLoop }: FollowedRoute, distanceAlongM: number): number | null {
+  const totalM = getTotalDistanceM(points);
+  const offsetM = distanceAlongM < totalM / 2 ? distanceAlongM : distanceAlongM - totalM;
+  return isLoop && Math.abs(offsetM) <= Math.min(MAX_LOOP_LEG_M, totalM / 4) ? offsetM : null;
 }
 
 function getReverseOffer(
