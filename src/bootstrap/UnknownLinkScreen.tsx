@@ -1,12 +1,10 @@
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { MessageState } from '@ui/components/MessageState';
-import { PillButton } from '@ui/components/PillButton';
+import { RoutesButton } from '@ui/components/RoutesButton';
 import { Screen } from '@ui/components/Screen';
 
 export function UnknownLinkScreen(): ReactNode {
-  const router = useRouter();
   return (
     <Screen texture="full">
       <MessageState
@@ -14,7 +12,7 @@ export function UnknownLinkScreen(): ReactNode {
         title="This link leads nowhere"
         description="Handrail opens GPX files. If someone sent you a route, save the file to your phone and import it."
       >
-        <PillButton label="Go to Routes" onPress={() => router.dismissTo('/')} />
+        <RoutesButton />
       </MessageState>
     </Screen>
   );

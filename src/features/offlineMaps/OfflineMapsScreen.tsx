@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -6,6 +5,7 @@ import type { OfflineArea } from '@core/tiles/types';
 import { useOfflineMapStore } from '@state/storeHooks';
 import { MessageState } from '@ui/components/MessageState';
 import { PillButton } from '@ui/components/PillButton';
+import { RoutesButton } from '@ui/components/RoutesButton';
 import { Screen } from '@ui/components/Screen';
 import { ScreenHeader } from '@ui/components/ScreenHeader';
 import { UnreadableRecords } from '@ui/components/UnreadableRecords';
@@ -68,7 +68,6 @@ function AreaList(): ReactNode {
 }
 
 function NoAreas(): ReactNode {
-  const router = useRouter();
   const paddingBottom = useBottomPadding();
   const hasLoadFailed = useOfflineMapStore((state) => state.loadStatus === 'failed');
   const loadAreas = useOfflineMapStore((state) => state.loadAreas);
@@ -91,7 +90,7 @@ function NoAreas(): ReactNode {
         title="No offline maps yet"
         description="Open a route and download its map while you have a connection. It then works with no signal."
       >
-        <PillButton label="Go to Routes" onPress={() => router.dismissTo('/')} />
+        <RoutesButton />
       </MessageState>
       <View style={[styles.content, { paddingBottom }]}>
         <ViewCacheRow />

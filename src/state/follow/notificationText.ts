@@ -1,6 +1,5 @@
 import type { FollowSession } from '@core/follow/session';
-import { formatCompassDirection } from '@core/format/compassDirection';
-import { formatProximity, joinMeasurement } from '@core/format/measurements';
+import { formatOffRouteTitle, formatRouteDirection } from '@core/format/offRouteTexts';
 import type { Units } from '@core/settings/settings';
 import type { NotificationContent } from '@services/notifier';
 
@@ -16,9 +15,9 @@ export function createOffRouteContent(
 ): NotificationContent {
   return {
     routeId,
-    title: `Off route · ${joinMeasurement(formatProximity(crossTrackM, units))}`,
+    title: formatOffRouteTitle(crossTrackM, units),
     body: wayBack
-      ? `The route is to the ${formatCompassDirection(wayBack.bearingDeg)}.`
+      ? `${formatRouteDirection(wayBack.bearingDeg)}.`
       : 'No track here. Check the map.',
   };
 }

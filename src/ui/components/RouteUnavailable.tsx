@@ -1,9 +1,8 @@
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { LoadingState } from './LoadingState';
 import { MessageState } from './MessageState';
-import { PillButton } from './PillButton';
+import { RoutesButton } from './RoutesButton';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 import { useGoBack } from './useGoBack';
@@ -27,7 +26,6 @@ interface RouteUnavailableProps {
 
 /** The whole screen, for as long as a screen has no route to show. */
 export function RouteUnavailable({ status }: RouteUnavailableProps): ReactNode {
-  const router = useRouter();
   const goBack = useGoBack();
   return (
     <Screen texture="full">
@@ -36,7 +34,7 @@ export function RouteUnavailable({ status }: RouteUnavailableProps): ReactNode {
         <LoadingState label="Opening the route…" />
       ) : (
         <MessageState {...MESSAGES[status]}>
-          <PillButton label="Go to Routes" onPress={() => router.dismissTo('/')} />
+          <RoutesButton />
         </MessageState>
       )}
     </Screen>

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { FollowSession } from '@core/follow/session';
-import { formatCompassDirection } from '@core/format/compassDirection';
-import { formatProximity, joinMeasurement } from '@core/format/measurements';
+import { formatOffRouteTitle, formatRouteDirection } from '@core/format/offRouteTexts';
 import { useSettings } from '@state/storeHooks';
 import { AppText } from '@ui/components/AppText';
 import { Icon } from '@ui/components/Icon';
@@ -24,10 +23,8 @@ export function OffRouteBanner({ session, mapBearingDeg }: OffRouteBannerProps):
   const colors = useColors();
   const { units } = useSettings();
   const directionVariant = useIsNarrowWindow() ? 'caption' : 'bodyMedium';
-  const title = `Off route · ${joinMeasurement(formatProximity(crossTrackM, units))}`;
-  const direction = wayBack
-    ? `The route is to the ${formatCompassDirection(wayBack.bearingDeg)}`
-    : 'No track here';
+  const title = formatOffRouteTitle(crossTrackM, units);
+  const direction = wayBack ? formatRouteDirection(wayBack.bearingDeg) : 'No track here';
   // The arrow is parallel to the dotted line on the map.
   const rotationDeg = wayBack ? Math.round(wayBack.bearingDeg - mapBearingDeg) : 0;
   const badgeStyle = {
